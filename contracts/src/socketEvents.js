@@ -1,0 +1,12 @@
+export const SOCKET_EVENTS = {
+  messageSend: 'message:send',
+  messageNew: 'message:new',
+  messageState: 'message:state',
+  updateNew: 'update:new',
+  requestStatus: 'request:status',
+  eventRsvp: 'event:rsvp',
+  pollVotes: 'poll:votes',
+  notificationNew: 'notification:new',
+};
+
+export const SOCKET_ACK_TIMEOUT_MS = 10_000;

@@ -1,0 +1,9 @@
+CREATE TABLE blocks (
+  blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (blocker_id, blocked_id),
+  CHECK (blocker_id <> blocked_id)
+);
+
+CREATE INDEX blocks_blocked_index ON blocks (blocked_id);

@@ -1,0 +1,3 @@
+export function registerPublicBuildingRoutes() {}
+
+export function registerBuildingRoutes() {}

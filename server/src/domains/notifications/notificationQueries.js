@@ -1,0 +1,39 @@
+import { queryRow, queryRows } from '../../db/query.js';
+
+/** Inserts a notification for the active users among `userIds`, and returns them split by `should_alert`. */
+export function insertNotification(database, { userIds, content, now }) {
+  return queryRow(
+    database,
+    `WITH notification AS (
+       INSERT INTO notifications (category, title, body, target_type, target_id, actor_id, created_at)
+       VALUES ($2, $3, $4, $5, $6, $7, $9)
+       RETURNING id
+     ), recipients AS (
+       INSERT INTO notification_recipients (notification_id, user_id, should_alert, created_at)
+       SELECT notification.id, users.id, $8 OR $2 <> ALL (users.muted_categories), $9
+       FROM notification, users
+       WHERE users.id = ANY($1) AND users.status = 'active'
+       RETURNING user_id, should_alert
+     )
+     SELECT id,
+            ARRAY(SELECT user_id FROM recipients WHERE should_alert) AS alerted_user_ids,
+            ARRAY(SELECT user_id FROM recipients WHERE NOT should_alert) AS muted_user_ids
+     FROM notification`,
+    [
+      userIds,
+      content.category,
+      content.title,
+      content.body,
+      content.targetType,
+      content.targetId,
+      content.actorId,
+      content.urgent,
+      now,
+    ],
+  );
+}
+
+export async function listActiveUserIdsByRole(database, roles) {
+  const users = await queryRows(database, `SELECT id FROM users WHERE status = 'active' AND role = ANY($1)`, [roles]);
+  return users.map((user) => user.id);
+}

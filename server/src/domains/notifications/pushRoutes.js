@@ -1,0 +1,3 @@
+export function registerPushPollRoutes() {}
+
+export function registerPushTokenRoutes() {}

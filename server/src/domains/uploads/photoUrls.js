@@ -1,0 +1,37 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+
+const SECONDS_PER_DAY = 86_400;
+
+function computeSignature(config, { uploadId, variant, expires }) {
+  return createHmac('sha256', config.jwtSecret).update(`photo:${uploadId}:${variant}:${expires}`).digest('base64url');
+}
+
+/** The expiry is the end of the next UTC day, so a URL stays the same for a day and caches hit. */
+function signUrl({ config, clock }, uploadId, variant) {
+  if (!uploadId) {
+    return null;
+  }
+  const dayIndex = Math.floor(clock.now().getTime() / 1000 / SECONDS_PER_DAY);
+  const expires = (dayIndex + 2) * SECONDS_PER_DAY;
+  const signature = computeSignature(config, { uploadId, variant, expires });
+  return `/uploads/${uploadId}/${variant}?expires=${expires}&signature=${signature}`;
+}
+
+/** Returns a URL relative to the API's origin, or null for a null `uploadId`. */
+export function signPhotoUrl(context, uploadId) {
+  return signUrl(context, uploadId, 'full');
+}
+
+export function signThumbnailUrl(context, uploadId) {
+  return signUrl(context, uploadId, 'thumbnail');
+}
+
+export function isPhotoUrlValid({ config, clock }, { uploadId, variant, expires, signature }) {
+  const expectedSignature = Buffer.from(computeSignature(config, { uploadId, variant, expires }));
+  const actualSignature = Buffer.from(String(signature));
+  return (
+    Number(expires) * 1000 > clock.now().getTime() &&
+    actualSignature.length === expectedSignature.length &&
+    timingSafeEqual(actualSignature, expectedSignature)
+  );
+}

@@ -1,0 +1,7 @@
+import { PAYMENT_JOBS } from '../domains/payments/paymentJobs.js';
+import { SESSION_JOBS } from '../domains/sessions/sessionJobs.js';
+import { UPLOAD_JOBS } from '../domains/uploads/uploadJobs.js';
+import { VISITOR_JOBS } from '../domains/visitors/visitorJobs.js';
+
+/** A job is `{ name, handler(context, payload), cronSchedule? }`. Schedules are in UTC. */
+export const JOBS = [...PAYMENT_JOBS, ...SESSION_JOBS, ...UPLOAD_JOBS, ...VISITOR_JOBS];

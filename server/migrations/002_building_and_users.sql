@@ -18,6 +18,7 @@ CREATE TABLE units (
 );
 
 CREATE UNIQUE INDEX units_label_key ON units (lower(label));
+CREATE INDEX units_order_index ON units (floor, length(label), label);
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -16,7 +16,11 @@ const serverSchema = databaseSchema.shape({
   PORT: number().typeError('PORT must be an integer').integer().min(0).max(65535).default(4000),
   HOST: string().default('0.0.0.0'),
   UPLOAD_DIRECTORY: string().min(1).default('uploads'),
-  TRUSTED_PROXY_COUNT: number().typeError('TRUSTED_PROXY_COUNT must be an integer').integer().min(0).default(0),
+  TRUSTED_PROXY_COUNT: number()
+    .typeError('TRUSTED_PROXY_COUNT must be an integer')
+    .integer()
+    .min(0)
+    .default(0),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

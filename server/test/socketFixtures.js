@@ -36,7 +36,10 @@ export function recordEvents(socket, eventName) {
 export async function flushSocketEvents(socket) {
   const { pool, realtime } = getContext();
   // The adapter publishes each event through the pool before it delivers it.
-  await vi.waitFor(() => expect(pool.totalCount - pool.idleCount).toBe(ADAPTER_LISTENER_COUNT), { interval: 5, timeout: 10_000 });
+  await vi.waitFor(() => expect(pool.totalCount - pool.idleCount).toBe(ADAPTER_LISTENER_COUNT), {
+    interval: 5,
+    timeout: 10_000,
+  });
   const marker = waitForEvent(socket, FLUSH_EVENT);
   realtime.emitToRooms([socket.id], FLUSH_EVENT);
   await marker;

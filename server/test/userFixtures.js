@@ -15,10 +15,11 @@ function getNextNumber() {
 }
 
 export function createUnit({ label = `U${getNextNumber()}`, floor = 1 } = {}) {
-  return queryRow(getContext().pool, 'INSERT INTO units (label, floor) VALUES ($1, $2) RETURNING id, label, floor', [
-    label,
-    floor,
-  ]);
+  return queryRow(
+    getContext().pool,
+    'INSERT INTO units (label, floor) VALUES ($1, $2) RETURNING id, label, floor',
+    [label, floor],
+  );
 }
 
 /**

@@ -12,7 +12,8 @@ const NETWORK_ERROR_CODES = [
   'EAI_AGAIN',
 ];
 // pg reports these conditions with a message and no code.
-const CONNECTION_MESSAGE_PATTERN = /Connection terminated|timeout exceeded when trying to connect|not queryable/;
+const CONNECTION_MESSAGE_PATTERN =
+  /Connection terminated|timeout exceeded when trying to connect|not queryable/;
 
 export function isUniqueViolation(error, constraintName) {
   return error.code === UNIQUE_VIOLATION && error.constraint === constraintName;

@@ -26,6 +26,8 @@ export function startJobRunner(context) {
   return run({
     ...buildWorkerOptions(context),
     concurrency: WORKER_COUNT,
-    parsedCronItems: parseCronItems(scheduledJobs.map((job) => ({ task: job.name, match: job.cronSchedule }))),
+    parsedCronItems: parseCronItems(
+      scheduledJobs.map((job) => ({ task: job.name, match: job.cronSchedule })),
+    ),
   });
 }

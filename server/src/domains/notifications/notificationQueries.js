@@ -34,6 +34,8 @@ export function insertNotification(database, { userIds, content, now }) {
 }
 
 export async function listActiveUserIdsByRole(database, roles) {
-  const users = await queryRows(database, `SELECT id FROM users WHERE status = 'active' AND role = ANY($1)`, [roles]);
+  const users = await queryRows(database, `SELECT id FROM users WHERE status = 'active' AND role = ANY($1)`, [
+    roles,
+  ]);
   return users.map((user) => user.id);
 }

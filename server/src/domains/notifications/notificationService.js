@@ -34,7 +34,10 @@ async function deliverNotification({ clock, realtime }, transaction, { userIds, 
   const notification = { id, category, title, body, targetType, targetId, createdAt: now, readAt: null };
   transaction.afterCommit(() => {
     emitAlert({ ...notification, shouldAlert: true }, { alertedUserIds, mutedUserIds });
-    realtime.emitToUsers(mutedUserIds, SOCKET_EVENTS.notificationNew, { ...notification, shouldAlert: false });
+    realtime.emitToUsers(mutedUserIds, SOCKET_EVENTS.notificationNew, {
+      ...notification,
+      shouldAlert: false,
+    });
   });
 }
 

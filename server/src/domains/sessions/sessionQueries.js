@@ -6,7 +6,11 @@ export function findCredentialsByEmail(database, email) {
 
 /** Blocks a concurrent password change or suspension until the transaction ends. */
 export function findCredentialsForShare(transaction, userId) {
-  return queryRow(transaction, 'SELECT id, status, unit_id, password_hash FROM users WHERE id = $1 FOR SHARE', [userId]);
+  return queryRow(
+    transaction,
+    'SELECT id, status, unit_id, password_hash FROM users WHERE id = $1 FOR SHARE',
+    [userId],
+  );
 }
 
 /** Returns the user with the building's zone and currency, so that no route needs a second query for them. */
@@ -45,14 +49,18 @@ export function findSessionByTokenForUpdate(transaction, tokenHash) {
 }
 
 export function updateSessionExpiry(database, sessionId, expiresAt) {
-  return executeStatement(database, 'UPDATE sessions SET expires_at = $2 WHERE id = $1', [sessionId, expiresAt]);
+  return executeStatement(database, 'UPDATE sessions SET expires_at = $2 WHERE id = $1', [
+    sessionId,
+    expiresAt,
+  ]);
 }
 
 export function revokeSession(database, sessionId, now) {
-  return executeStatement(database, 'UPDATE sessions SET revoked_at = $2 WHERE id = $1 AND revoked_at IS NULL', [
-    sessionId,
-    now,
-  ]);
+  return executeStatement(
+    database,
+    'UPDATE sessions SET revoked_at = $2 WHERE id = $1 AND revoked_at IS NULL',
+    [sessionId, now],
+  );
 }
 
 export function revokeUserSessions(database, { userId, excludedSessionId, now }) {

@@ -6,7 +6,11 @@ import { verifyAccessToken } from './accessTokens.js';
 import * as sessionService from './sessionService.js';
 
 export function registerSessionRoutes(router, context) {
-  const accountLimiter = createRateLimiter(context.pool, { name: 'sign-in', maxCount: 10, windowSeconds: 900 });
+  const accountLimiter = createRateLimiter(context.pool, {
+    name: 'sign-in',
+    maxCount: 10,
+    windowSeconds: 900,
+  });
   // A whole building can share one address, so this limit only bounds the hashing work.
   const addressLimiter = createRateLimiter(context.pool, {
     name: 'sign-in-address',

@@ -62,7 +62,10 @@ describe('POST /auth/login', () => {
 
     const response = await postLogin(resident.email, PASSWORD);
 
-    expect(response).toMatchObject({ status: 429, headers: { 'retry-after': expect.stringMatching(/^\d+$/) } });
+    expect(response).toMatchObject({
+      status: 429,
+      headers: { 'retry-after': expect.stringMatching(/^\d+$/) },
+    });
   });
 
   it('does not limit another account at the same address', async () => {

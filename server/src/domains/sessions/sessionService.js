@@ -18,7 +18,10 @@ class InvalidCredentialsError extends UnauthenticatedError {
 
 function assertNotSuspended(user) {
   if (user.status === 'suspended') {
-    throw new ForbiddenError(ERROR_CODES.accountSuspended, 'Your account is suspended. Please contact management.');
+    throw new ForbiddenError(
+      ERROR_CODES.accountSuspended,
+      'Your account is suspended. Please contact management.',
+    );
   }
 }
 
@@ -58,7 +61,11 @@ export async function authenticateAccessToken(context, accessToken) {
 
 async function issueTokens(context, transaction, { userId, sessionId, parentHash = null }) {
   const refreshToken = generateToken();
-  await sessionQueries.insertRefreshToken(transaction, { tokenHash: hashToken(refreshToken), sessionId, parentHash });
+  await sessionQueries.insertRefreshToken(transaction, {
+    tokenHash: hashToken(refreshToken),
+    sessionId,
+    parentHash,
+  });
   return {
     accessToken: signAccessToken(context, { userId, sessionId }),
     refreshToken,
@@ -137,7 +144,11 @@ export async function refreshSession(context, refreshToken) {
 }
 
 /** Revokes the user's sessions, and closes their sockets after `transaction` commits. */
-export async function endUserSessions({ clock, realtime }, transaction, { userId, excludedSessionId = null }) {
+export async function endUserSessions(
+  { clock, realtime },
+  transaction,
+  { userId, excludedSessionId = null },
+) {
   const sessions = await sessionQueries.revokeUserSessions(transaction, {
     userId,
     excludedSessionId,

@@ -9,3 +9,7 @@ export async function resolveUnit(transaction, unitId) {
   }
   return unit;
 }
+
+export function listUnits({ pool }, { search, ...page }) {
+  return unitQueries.listUnits(pool, { search, page });
+}

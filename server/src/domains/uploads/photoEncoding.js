@@ -8,7 +8,11 @@ const THUMBNAIL_SIDE_PIXELS = 640;
 const JPEG_QUALITY = 82;
 
 function rejectUnsupportedImage() {
-  throw new ApiError(415, 'unsupported_image', 'We could not read that photo. Use a JPEG, PNG or WebP image.');
+  throw new ApiError(
+    415,
+    'unsupported_image',
+    'We could not read that photo. Use a JPEG, PNG or WebP image.',
+  );
 }
 
 /** Decodes no pixels, so it needs no pixel limit. */

@@ -21,5 +21,7 @@ export async function writePhotoFiles(config, uploadId, buffersByVariant) {
 }
 
 export async function deletePhotoFiles(config, uploadId) {
-  await Promise.all(PHOTO_VARIANTS.map((variant) => rm(getPhotoPath(config, uploadId, variant), { force: true })));
+  await Promise.all(
+    PHOTO_VARIANTS.map((variant) => rm(getPhotoPath(config, uploadId, variant), { force: true })),
+  );
 }

@@ -3,7 +3,9 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 const SECONDS_PER_DAY = 86_400;
 
 function computeSignature(config, { uploadId, variant, expires }) {
-  return createHmac('sha256', config.jwtSecret).update(`photo:${uploadId}:${variant}:${expires}`).digest('base64url');
+  return createHmac('sha256', config.jwtSecret)
+    .update(`photo:${uploadId}:${variant}:${expires}`)
+    .digest('base64url');
 }
 
 /** The expiry is the end of the next UTC day, so a URL stays the same for a day and caches hit. */

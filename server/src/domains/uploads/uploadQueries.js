@@ -17,13 +17,17 @@ export function incrementReferenceCounts(database, { uploadIds, ownerId }) {
 }
 
 export function decrementReferenceCounts(database, uploadIds) {
-  return executeStatement(database, 'UPDATE uploads SET reference_count = reference_count - 1 WHERE id = ANY($1)', [
-    uploadIds,
-  ]);
+  return executeStatement(
+    database,
+    'UPDATE uploads SET reference_count = reference_count - 1 WHERE id = ANY($1)',
+    [uploadIds],
+  );
 }
 
 export function deleteUnattachedUploads(database, cutoff) {
-  return queryRows(database, 'DELETE FROM uploads WHERE reference_count = 0 AND created_at < $1 RETURNING id', [
-    cutoff,
-  ]);
+  return queryRows(
+    database,
+    'DELETE FROM uploads WHERE reference_count = 0 AND created_at < $1 RETURNING id',
+    [cutoff],
+  );
 }

@@ -1,6 +1,12 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { advanceClock, createApiClient, getContext, runQueuedJobs, setUpTestServer } from '../../../test/testServer.js';
+import {
+  advanceClock,
+  createApiClient,
+  getContext,
+  runQueuedJobs,
+  setUpTestServer,
+} from '../../../test/testServer.js';
 import { buildImage, createUpload } from '../../../test/uploadFixtures.js';
 import { createResident } from '../../../test/userFixtures.js';
 import { signPhotoUrl } from './photoUrls.js';
@@ -19,7 +25,11 @@ async function fetchMetadata(url) {
 }
 
 function attachUpload(user, upload) {
-  return attachUploads(getContext().pool, { ownerId: user.id, fieldName: 'photoIds', uploadIds: [upload.id] });
+  return attachUploads(getContext().pool, {
+    ownerId: user.id,
+    fieldName: 'photoIds',
+    uploadIds: [upload.id],
+  });
 }
 
 describe('POST /uploads', () => {
@@ -91,7 +101,9 @@ describe('attachUploads', () => {
   it('rejects the upload of another user', async () => {
     const upload = await createUpload(await createResident());
 
-    await expect(attachUpload(await createResident(), upload)).rejects.toMatchObject({ code: 'upload_not_found' });
+    await expect(attachUpload(await createResident(), upload)).rejects.toMatchObject({
+      code: 'upload_not_found',
+    });
   });
 });
 

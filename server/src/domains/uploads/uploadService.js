@@ -39,7 +39,10 @@ export async function attachUploads(transaction, { ownerId, fieldName, uploadIds
   if (addedIds.length === 0) {
     return;
   }
-  const attachedCount = await uploadQueries.incrementReferenceCounts(transaction, { uploadIds: addedIds, ownerId });
+  const attachedCount = await uploadQueries.incrementReferenceCounts(transaction, {
+    uploadIds: addedIds,
+    ownerId,
+  });
   if (attachedCount !== addedIds.length) {
     const message = 'A photo is no longer available. Remove it and add it again.';
     throw new ApiError(422, ERROR_CODES.uploadNotFound, message, { [fieldName]: message });

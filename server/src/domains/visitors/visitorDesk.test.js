@@ -66,7 +66,10 @@ describe('GET /visitors/desk', () => {
 
     const response = await staff.client.get('/visitors/desk', { status: 'expected' });
 
-    expect(response.body).toMatchObject({ items: [{ status: 'expected' }], counts: { expected: 1, checkedIn: 1 } });
+    expect(response.body).toMatchObject({
+      items: [{ status: 'expected' }],
+      counts: { expected: 1, checkedIn: 1 },
+    });
   });
 });
 
@@ -102,7 +105,9 @@ describe('POST /visitors/:id/check-in', () => {
     const staff = await createStaff();
     const visitor = await createVisitor(await createResident());
 
-    const responses = await Promise.all([1, 2].map(() => staff.client.post(`/visitors/${visitor.id}/check-in`)));
+    const responses = await Promise.all(
+      [1, 2].map(() => staff.client.post(`/visitors/${visitor.id}/check-in`)),
+    );
 
     expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
   });
@@ -184,6 +189,9 @@ describe('POST /visitors/walk-ins', () => {
 
     const response = await postWalkIn(staff, staff.id);
 
-    expect(response).toMatchObject({ status: 422, body: { error: { fields: { unitId: expect.any(String) } } } });
+    expect(response).toMatchObject({
+      status: 422,
+      body: { error: { fields: { unitId: expect.any(String) } } },
+    });
   });
 });

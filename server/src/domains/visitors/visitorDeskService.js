@@ -69,7 +69,9 @@ async function recordCheckIn(context, transaction, user, visitorId) {
 }
 
 export function checkInVisitor(context, user, visitorId) {
-  return runInTransaction(context.pool, (transaction) => recordCheckIn(context, transaction, user, visitorId));
+  return runInTransaction(context.pool, (transaction) =>
+    recordCheckIn(context, transaction, user, visitorId),
+  );
 }
 
 export function checkInWalkIn(context, user, input) {

@@ -37,7 +37,10 @@ export function findVisitorById(database, { visitorId, now }) {
 }
 
 export function findVisitorForUpdate(transaction, { visitorId, now }) {
-  return queryRow(transaction, `${SELECT_VISITORS} WHERE visitors.id = $2 FOR UPDATE OF visitors`, [now, visitorId]);
+  return queryRow(transaction, `${SELECT_VISITORS} WHERE visitors.id = $2 FOR UPDATE OF visitors`, [
+    now,
+    visitorId,
+  ]);
 }
 
 export function listUpcomingVisitors(database, { hostId, now, page }) {
@@ -132,18 +135,19 @@ export function updateVisitorStatus(database, { visitorId, status, checkedInBy =
 }
 
 export function cancelExpectedVisitors(database, { hostId, now }) {
-  return executeStatement(database, `UPDATE visitors SET status = 'cancelled' WHERE host_id = $2 AND ${IS_EXPECTED}`, [
-    now,
-    hostId,
-  ]);
+  return executeStatement(
+    database,
+    `UPDATE visitors SET status = 'cancelled' WHERE host_id = $2 AND ${IS_EXPECTED}`,
+    [now, hostId],
+  );
 }
 
 export function updateExpectedVisitorsUnit(database, { hostId, unitId, now }) {
-  return executeStatement(database, `UPDATE visitors SET unit_id = $3 WHERE host_id = $2 AND ${IS_EXPECTED}`, [
-    now,
-    hostId,
-    unitId,
-  ]);
+  return executeStatement(
+    database,
+    `UPDATE visitors SET unit_id = $3 WHERE host_id = $2 AND ${IS_EXPECTED}`,
+    [now, hostId, unitId],
+  );
 }
 
 export function releasePassCodes(database, cutoff) {

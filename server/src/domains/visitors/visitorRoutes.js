@@ -1,4 +1,9 @@
-import { deskListQuerySchema, visitorListQuerySchema, visitorSchema, walkInSchema } from '@fanlight/contracts/visitors';
+import {
+  deskListQuerySchema,
+  visitorListQuerySchema,
+  visitorSchema,
+  walkInSchema,
+} from '@fanlight/contracts/visitors';
 import { requireStaff } from '../../http/authentication.js';
 import { parseInput, parsePartialInput } from '../../http/validation.js';
 import * as visitorDeskService from './visitorDeskService.js';

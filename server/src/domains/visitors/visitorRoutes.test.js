@@ -62,7 +62,10 @@ describe('POST /visitors', () => {
 
     const response = await resident.client.post('/visitors', buildVisitorInput({ windowStart, windowEnd }));
 
-    expect(response).toMatchObject({ status: 422, body: { error: { fields: { [fieldName]: expect.any(String) } } } });
+    expect(response).toMatchObject({
+      status: 422,
+      body: { error: { fields: { [fieldName]: expect.any(String) } } },
+    });
   });
 });
 
@@ -91,7 +94,10 @@ describe('GET /visitors', () => {
     const visitors = await Promise.all([1, 2, 3].map(() => createVisitor(resident)));
 
     const firstPage = await resident.client.get('/visitors', { limit: 2 });
-    const secondPage = await resident.client.get('/visitors', { limit: 2, cursor: firstPage.body.nextCursor });
+    const secondPage = await resident.client.get('/visitors', {
+      limit: 2,
+      cursor: firstPage.body.nextCursor,
+    });
 
     const listedIds = [...firstPage.body.items, ...secondPage.body.items].map((visitor) => visitor.id);
     expect(listedIds).toEqual(visitors.map((visitor) => visitor.id).sort());
@@ -124,7 +130,9 @@ describe('PATCH /visitors/:id', () => {
     const resident = await createResident();
     const visitor = await createVisitor(resident, { windowEnd: addHours(NOW, 2) });
 
-    const response = await resident.client.patch(`/visitors/${visitor.id}`, { windowStart: addHours(NOW, 3) });
+    const response = await resident.client.patch(`/visitors/${visitor.id}`, {
+      windowStart: addHours(NOW, 3),
+    });
 
     expect(response.status).toBe(422);
   });

@@ -50,7 +50,10 @@ function generatePassCode() {
 /** Inserts `visitor` with an unreserved pass code, and returns its id. */
 export async function issuePass(transaction, visitor) {
   for (let attempt = 0; attempt < MAX_PASS_CODE_ATTEMPTS; attempt += 1) {
-    const insertedRow = await visitorQueries.insertVisitor(transaction, { ...visitor, passCode: generatePassCode() });
+    const insertedRow = await visitorQueries.insertVisitor(transaction, {
+      ...visitor,
+      passCode: generatePassCode(),
+    });
     if (insertedRow) {
       return insertedRow.id;
     }
@@ -76,7 +79,12 @@ export function createVisitor({ pool, clock }, user, input) {
   assertValidWindow(input, now);
   return runInTransaction(pool, async (transaction) => {
     const host = await lockActiveUser(transaction, user.id);
-    const visitorId = await issuePass(transaction, { ...input, hostId: host.id, unitId: host.unitId, createdAt: now });
+    const visitorId = await issuePass(transaction, {
+      ...input,
+      hostId: host.id,
+      unitId: host.unitId,
+      createdAt: now,
+    });
     return visitorQueries.findVisitorById(transaction, { visitorId, now });
   });
 }

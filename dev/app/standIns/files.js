@@ -1,0 +1,6 @@
+async function buildUploadPart({ uri, name, type }) {
+  const response = await fetch(uri);
+  return new File([await response.blob()], name, { type });
+}
+
+export const files = { buildUploadPart };

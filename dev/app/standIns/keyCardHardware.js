@@ -1,0 +1,3 @@
+export const biometrics = {};
+export const brightness = {};
+export const nfcReader = {};

@@ -1,0 +1,51 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../styles/tokens';
+import { joinDetails } from '../utils/textFormat';
+import { AppText } from './AppText';
+import { PressArea } from './PressArea';
+
+/** `options` is `[{ value, label, count? }]`. It scrolls to the screen's edges from inside the screen margin. */
+export function FilterPills({ options, value, onChange }) {
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <PressArea
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              <AppText variant="control" color={isSelected ? colors.inverseText : colors.text}>
+                {joinDetails(option.label, option.count)}
+              </AppText>
+            </View>
+          </PressArea>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  pill: {
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.neutralFill,
+  },
+  selectedPill: { backgroundColor: colors.darkSurface },
+});

@@ -1,0 +1,69 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../styles/tokens';
+import { OfflineBanner } from '../layout/OfflineBanner';
+import { ScreenFooter } from '../layout/ScreenFrame';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { useSheets } from '../sheets/SheetProvider';
+import { SubmitButton } from './SubmitButton';
+
+const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+function useDiscardConfirmation(form) {
+  const navigation = useNavigation();
+  const { confirmAction } = useSheets();
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    if (form.isSaved() || (await confirmAction(DISCARD_CONFIRMATION))) {
+      navigation.dispatch(data.action);
+    }
+  });
+}
+
+/** A screen for a `useSaveForm` form. The focused field and the button stay above the keyboard. */
+export function FormScreen({
+  title,
+  headerAction,
+  form,
+  submitLabel,
+  submitVariant,
+  offlineHint = 'Reconnect to save',
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useDiscardConfirmation(form);
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader title={title} action={headerAction} />
+      <OfflineBanner hint={offlineHint} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight - insets.bottom + spacing.xxl}
+        extraKeyboardSpace={-insets.bottom}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          <SubmitButton form={form} label={submitLabel} variant={submitVariant} />
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  fields: { gap: spacing.lg, padding: spacing.lg },
+});

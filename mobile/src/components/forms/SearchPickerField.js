@@ -1,0 +1,71 @@
+import { useCallback, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles/tokens';
+import { SearchField } from '../SearchField';
+import { Sheet } from '../sheets/Sheet';
+import { FieldFrame } from './FieldFrame';
+import { PickerButton } from './PickerButton';
+
+function SearchableOptions({ searchPlaceholder, OptionList, onSelect }) {
+  const [search, setSearch] = useState('');
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField autoFocus placeholder={searchPlaceholder} onSearch={setSearch} />
+      </View>
+      <OptionList search={search} onSelect={onSelect} />
+    </>
+  );
+}
+
+/**
+ * A field whose value is chosen from a searchable list in a sheet.
+ * `OptionList` receives `search` and calls `onSelect({ value, text })`. `initialText` describes a default value.
+ */
+export function SearchPickerField({
+  form,
+  name,
+  label,
+  icon,
+  placeholder,
+  hint,
+  initialText,
+  ...optionsProps
+}) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const [text, setText] = useState(initialText);
+
+  const selectOption = useCallback(
+    (option) => {
+      onChange(option.value);
+      setText(option.text);
+      setIsOpen(false);
+    },
+    [onChange],
+  );
+
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error}>
+      <PickerButton
+        label={label}
+        icon={icon}
+        text={value ? text : undefined}
+        placeholder={placeholder}
+        isInvalid={fieldState.invalid}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isTall title={placeholder} isVisible={isOpen} onClose={() => setIsOpen(false)}>
+        <SearchableOptions onSelect={selectOption} {...optionsProps} />
+      </Sheet>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

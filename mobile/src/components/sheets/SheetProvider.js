@@ -1,0 +1,69 @@
+import { createContext, useContext, useMemo, useRef, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { Sheet } from './Sheet';
+import { SheetContent } from './SheetContent';
+import { ConfirmationPrompt, OptionsPrompt } from './sheetPrompts';
+
+const SheetsContext = createContext(null);
+
+/**
+ * Returns two prompts. Each resolves after its sheet has gone, so the caller can open a system picker next.
+ *
+ * - `confirmAction({ title, message, confirmLabel, cancelLabel?, isDestructive? })` resolves to a boolean.
+ * - `chooseOption({ title, options: [{ value, label, description?, icon?, tone? }], selectedValue? })`
+ *   resolves to a value, or to null when dismissed.
+ */
+export function useSheets() {
+  return useContext(SheetsContext);
+}
+
+export function SheetProvider({ children }) {
+  const [prompt, setPrompt] = useState(null);
+  const [isVisible, setIsVisible] = useState(false);
+  const resultRef = useRef(null);
+
+  const sheets = useMemo(() => {
+    function openPrompt(Component, props) {
+      Keyboard.dismiss();
+      return new Promise((resolve) => {
+        setPrompt({ Component, props, resolve });
+        setIsVisible(true);
+      });
+    }
+    return {
+      confirmAction: (props) => openPrompt(ConfirmationPrompt, props).then(Boolean),
+      chooseOption: (props) => openPrompt(OptionsPrompt, props),
+    };
+  }, []);
+
+  function resolvePrompt() {
+    prompt.resolve(resultRef.current);
+  }
+
+  function closePrompt(result) {
+    resultRef.current = result;
+    setIsVisible(false);
+    // Android closes a modal at once and has no `onDismiss`.
+    if (Platform.OS === 'android') {
+      resolvePrompt();
+    }
+  }
+
+  return (
+    <SheetsContext value={sheets}>
+      {children}
+      {prompt && (
+        <Sheet
+          title={prompt.props.title}
+          isVisible={isVisible}
+          onClose={() => closePrompt(null)}
+          onDismiss={resolvePrompt}
+        >
+          <SheetContent>
+            <prompt.Component {...prompt.props} onAnswer={closePrompt} />
+          </SheetContent>
+        </Sheet>
+      )}
+    </SheetsContext>
+  );
+}

@@ -1,0 +1,64 @@
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { Button } from '../components/Button';
+import { Sheet } from '../components/sheets/Sheet';
+import { SheetContent } from '../components/sheets/SheetContent';
+import { colors } from '../styles/tokens';
+
+function AndroidPicker({ mode, value, timeZone, minimumDate, maximumDate, onConfirm, onClose }) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      timeZoneName: timeZone,
+      onValueChange(_event, date) {
+        onClose();
+        onConfirm(date);
+      },
+      onDismiss: onClose,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+  }, []);
+  return null;
+}
+
+function IosPicker({ title, mode, value, timeZone, minimumDate, maximumDate, onConfirm, onClose }) {
+  const [selectedDate, setSelectedDate] = useState(value);
+
+  function confirmSelection() {
+    onClose();
+    onConfirm(selectedDate);
+  }
+
+  return (
+    <Sheet isVisible title={title} onClose={onClose}>
+      <SheetContent>
+        <NativePicker
+          mode={mode}
+          display={mode === 'date' ? 'inline' : 'spinner'}
+          value={selectedDate}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          timeZoneName={timeZone}
+          accentColor={colors.primary}
+          themeVariant="light"
+          onValueChange={(_event, date) => setSelectedDate(date)}
+          style={styles.picker}
+        />
+        <Button label="Done" onPress={confirmSelection} />
+      </SheetContent>
+    </Sheet>
+  );
+}
+
+/** Open while mounted. It changes only the day (`mode="date"`) or the time of `value`, in `timeZone`. */
+export const DateTimePicker = Platform.select({ android: AndroidPicker, ios: IosPicker });
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});

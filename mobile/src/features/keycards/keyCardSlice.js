@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const keyCardSlice = createSlice({ name: 'keyCard', initialState: {}, reducers: {} });

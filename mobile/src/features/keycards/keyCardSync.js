@@ -1,0 +1,5 @@
+export function startKeyCardSync() {
+  return () => {};
+}
+
+export async function clearKeyCardCredential() {}

@@ -1,0 +1,5 @@
+export function startNotificationSync() {
+  return () => {};
+}
+
+export async function clearPushRegistration() {}

@@ -1,0 +1,5 @@
+export function startOutboxSync() {
+  return () => {};
+}
+
+export async function clearOutbox() {}

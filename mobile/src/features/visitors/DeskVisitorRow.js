@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { ItemRow } from '../../components/ItemRow';
+import { useBuilding } from '../../hooks/useAppContext';
+import { joinDetails } from '../../utils/textFormat';
+import { formatClockTime, formatDayAndTimeInSentence, formatDayLabel } from '../../utils/timeFormat';
+import { useDeskAction } from './useDeskAction';
+import { VisitorAvatar } from './VisitorAvatar';
+import { VISITOR_STATUS_PILLS } from './visitorLabels';
+
+function formatDeskTime(instant, timeZone) {
+  const isToday = formatDayLabel(instant, timeZone) === 'Today';
+  return isToday ? formatClockTime(instant, timeZone) : formatDayAndTimeInSentence(instant, timeZone);
+}
+
+function describeTiming(visitor, { isEarly, timeZone }) {
+  if (visitor.checkedInAt) {
+    return `arrived ${formatDeskTime(visitor.checkedInAt, timeZone)}`;
+  }
+  return isEarly
+    ? `from ${formatDeskTime(visitor.windowStart, timeZone)}`
+    : `until ${formatDeskTime(visitor.windowEnd, timeZone)}`;
+}
+
+export function DeskVisitorRow({ visitor }) {
+  const navigation = useNavigation();
+  const { timeZone } = useBuilding();
+  const { button, isEarly } = useDeskAction(visitor, { isCompact: true });
+
+  return (
+    <ItemRow
+      leading={<VisitorAvatar visitor={visitor} />}
+      title={visitor.name}
+      subtitle={joinDetails(
+        visitor.unitLabel ?? visitor.hostName,
+        describeTiming(visitor, { isEarly, timeZone }),
+      )}
+      status={button ? undefined : VISITOR_STATUS_PILLS[visitor.status]}
+      action={button}
+      onPress={() => navigation.navigate('VisitorPass', { id: visitor.id })}
+    />
+  );
+}

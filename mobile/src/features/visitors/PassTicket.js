@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { AppText, Caption } from '../../components/AppText';
+import { IconCircle } from '../../components/IconCircle';
+import { ItemRow } from '../../components/ItemRow';
+import { Panel } from '../../components/Panel';
+import { useBuilding } from '../../hooks/useAppContext';
+import { colors, spacing } from '../../styles/tokens';
+import { joinDetails } from '../../utils/textFormat';
+import { formatDayAndTime } from '../../utils/timeFormat';
+import { PassCode } from './PassCode';
+import { VisitorAvatar } from './VisitorAvatar';
+import { VISITOR_STATUS_PILLS } from './visitorLabels';
+
+const OUTCOMES_BY_STATUS = {
+  checked_in: { icon: 'check-bold', tone: 'success', title: 'Arrived' },
+  cancelled: { icon: 'cancel', tone: 'neutral', title: 'This pass was cancelled' },
+  expired: { icon: 'clock-alert-outline', tone: 'neutral', title: 'This pass has expired' },
+};
+
+function describeHost({ type, hostName, unitLabel }) {
+  if (!hostName) {
+    return joinDetails('Walk-in', unitLabel);
+  }
+  return joinDetails(`${type === 'guest' ? 'Guest of' : 'Delivery for'} ${hostName}`, unitLabel);
+}
+
+function PassOutcome({ visitor }) {
+  const { timeZone } = useBuilding();
+  const { icon, tone, title } = OUTCOMES_BY_STATUS[visitor.status];
+  return (
+    <View style={styles.outcome}>
+      <IconCircle icon={icon} tone={tone} size={72} />
+      <AppText variant="title" align="center" style={styles.outcomeTitle}>
+        {title}
+      </AppText>
+      <Caption>
+        {visitor.checkedInAt ? formatDayAndTime(visitor.checkedInAt, timeZone) : 'Its code no longer works'}
+      </Caption>
+    </View>
+  );
+}
+
+export function PassTicket({ visitor }) {
+  return (
+    <Panel style={styles.ticket}>
+      <ItemRow
+        leading={<VisitorAvatar visitor={visitor} />}
+        title={visitor.name}
+        subtitle={describeHost(visitor)}
+        status={VISITOR_STATUS_PILLS[visitor.status]}
+      />
+      <View style={styles.perforation}>
+        <Svg aria-hidden width="100%" height={2}>
+          <Line x1={0} y1={1} x2="100%" y2={1} stroke={colors.border} strokeWidth={2} strokeDasharray="6 4" />
+        </Svg>
+      </View>
+      {visitor.status === 'expected' ? (
+        <PassCode passCode={visitor.passCode} />
+      ) : (
+        <PassOutcome visitor={visitor} />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  ticket: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  perforation: { marginHorizontal: -spacing.lg },
+  outcome: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xl },
+  outcomeTitle: { marginTop: spacing.sm },
+});

@@ -1,0 +1,39 @@
+import { useRef, useState } from 'react';
+import { normalizeError } from '../api/apiError';
+import { useSheets } from '../components/sheets/SheetProvider';
+import { announceFailure, announceSuccess } from '../components/toasts';
+
+/**
+ * Wraps a write that a button starts. Returns `[runAction, isRunning]`.
+ * It asks for `confirmation` (the options of `confirmAction`) if given, ignores a second tap,
+ * and shows `successMessage` or the failure as a toast.
+ */
+export function useAction(action, { confirmation, successMessage } = {}) {
+  const { confirmAction } = useSheets();
+  const [isRunning, setIsRunning] = useState(false);
+  const isBusyRef = useRef(false);
+
+  async function runAction(...parameters) {
+    if (isBusyRef.current) {
+      return;
+    }
+    isBusyRef.current = true;
+    try {
+      if (confirmation && !(await confirmAction(confirmation))) {
+        return;
+      }
+      setIsRunning(true);
+      await action(...parameters);
+      if (successMessage) {
+        announceSuccess(successMessage);
+      }
+    } catch (error) {
+      announceFailure(normalizeError(error).message);
+    } finally {
+      isBusyRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return [runAction, isRunning];
+}

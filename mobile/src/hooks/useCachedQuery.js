@@ -1,0 +1,44 @@
+import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
+import { useEffect, useMemo } from 'react';
+import { isUnavailableRecordError } from '../api/apiError';
+import { useServices } from './useAppContext';
+
+/** Persists `liveData`, and returns it or, failing that, the persisted copy. Search results are not persisted. */
+function useSnapshot(endpoint, argument, { liveData, error }) {
+  const { snapshotCache } = useServices();
+  const key = defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs: argument });
+  const isUnavailable = isUnavailableRecordError(error);
+  const isSearch = Boolean(argument?.search);
+
+  useEffect(() => {
+    if (isUnavailable) {
+      snapshotCache.deleteSnapshot(key);
+    } else if (liveData && !isSearch) {
+      snapshotCache.writeSnapshot(key, liveData);
+    }
+  }, [snapshotCache, key, liveData, isUnavailable, isSearch]);
+
+  return isUnavailable ? undefined : (liveData ?? snapshotCache.readSnapshot(key));
+}
+
+/** Runs a query endpoint. Returns `{ data, error, isFetching, refetch }`, the `query` of `QueryContent`. */
+export function useCachedQuery(endpoint, argument, options) {
+  const { currentData, error, isFetching, refetch } = endpoint.useQuery(argument, options);
+  const data = useSnapshot(endpoint, argument, { liveData: currentData, error });
+  return { data, error, isFetching, refetch };
+}
+
+/**
+ * Runs a paged list endpoint, and returns the `list` of `PagedList`.
+ * `items` is undefined until there is data. `firstPage` holds a list's extra fields, such as `counts`.
+ */
+export function useCachedList(endpoint, argument, options) {
+  const { currentData, error, isFetching, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } =
+    endpoint.useInfiniteQuery(argument, options);
+  const firstPage = useSnapshot(endpoint, argument, { liveData: currentData?.pages[0], error });
+  const items = useMemo(
+    () => firstPage && (currentData?.pages ?? [firstPage]).flatMap((page) => page.items),
+    [currentData, firstPage],
+  );
+  return { items, firstPage, error, isFetching, refetch, hasNextPage, fetchNextPage, isFetchingNextPage };
+}

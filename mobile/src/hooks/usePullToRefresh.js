@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { colors } from '../styles/tokens';
+
+/** Returns a `refreshControl` element that spins for a pull only, not for background refetches. */
+export function usePullToRefresh(refetch) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    await refetch();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.brand}
+      colors={[colors.brand]}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { MAX_VISIT_ADVANCE_DAYS, visitorSchema } from '@fanlight/contracts/visitors';
+import { addDays, addHours, roundToNearestMinutes } from 'date-fns';
+import { useState } from 'react';
+import { DateTimeRangeFields } from '../../components/forms/DateTimeField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { announceSuccess } from '../../components/toasts';
+import { useCreateVisitorMutation, useUpdateVisitorMutation } from '../../features/visitors/visitorApi';
+import { VisitorFields } from '../../features/visitors/VisitorFields';
+import { useSaveForm } from '../../hooks/useSaveForm';
+
+const DEFAULT_VISIT_HOURS = 4;
+
+function buildDefaultValues({ visitor, previousVisitor }, now) {
+  const { name = '', type = 'guest', note = '' } = visitor ?? previousVisitor ?? {};
+  if (visitor) {
+    return {
+      name,
+      type,
+      note,
+      windowStart: new Date(visitor.windowStart),
+      windowEnd: new Date(visitor.windowEnd),
+    };
+  }
+  const windowStart = roundToNearestMinutes(now, { nearestTo: 30, roundingMethod: 'floor' });
+  return { name, type, note, windowStart, windowEnd: addHours(windowStart, DEFAULT_VISIT_HOURS) };
+}
+
+/** Edits `params.visitor`, invites `params.previousVisitor` again, or adds a new visitor. */
+export function VisitorFormScreen({ navigation, route: { params = {} } }) {
+  const { visitor } = params;
+  const [now] = useState(() => new Date());
+  const [createVisitor] = useCreateVisitorMutation();
+  const [updateVisitor] = useUpdateVisitorMutation();
+  const form = useSaveForm({
+    schema: visitorSchema,
+    defaultValues: buildDefaultValues(params, now),
+    onSave: (values) =>
+      (visitor ? updateVisitor({ id: visitor.id, ...values }) : createVisitor(values)).unwrap(),
+    onSaved({ id }) {
+      announceSuccess(visitor ? 'Pass updated' : 'Pass created');
+      navigation.popTo('VisitorPass', { id });
+    },
+  });
+
+  return (
+    <FormScreen
+      title={visitor ? 'Edit pass' : 'Add visitor'}
+      form={form}
+      submitLabel={visitor ? 'Save changes' : 'Create pass'}
+    >
+      <VisitorFields form={form}>
+        <DateTimeRangeFields
+          form={form}
+          startName="windowStart"
+          startLabel="From"
+          endName="windowEnd"
+          endLabel="Until"
+          maximumStartDate={addDays(now, MAX_VISIT_ADVANCE_DAYS)}
+        />
+      </VisitorFields>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function createFakeKeyCardHardware() {
+  return { biometrics: {}, brightness: {}, nfcReader: {} };
+}

@@ -6,6 +6,8 @@ import { array, mixed } from 'yup';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const INTEGER_PATTERN = /^-?\d+$/;
+const PHONE_PATTERN = /^\(?\+?[\s(]*(\d[\s().\u2010-\u2015-]*){3,15}$/;
+const MAX_PHONE_LENGTH = 32;
 const INSTANT_PATTERN = /^2\d{3}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d+)?)?(Z|[+-]\d{2}:\d{2})$/;
 const CALENDAR_DATE_PATTERN = /^2\d{3}-\d{2}-\d{2}$/;
 // PostgreSQL can store neither NUL nor an unpaired surrogate.
@@ -70,6 +72,20 @@ export function buildTextField({ minLength = 1, maxLength }) {
       skipAbsent: true,
       test: (text) => minLength === 1 || countCharacters(text) >= minLength,
     });
+}
+
+export function buildPhoneField() {
+  return (
+    buildTextField({ maxLength: MAX_PHONE_LENGTH })
+      // A number copied from the phone's contacts carries invisible direction marks.
+      .transform((text) => (isString(text) ? text.replace(/[\u200e\u200f\u202a-\u202e]/g, '') : text))
+      .test({
+        name: 'phone',
+        message: 'Enter a phone number like +1 212 555 0100.',
+        skipAbsent: true,
+        test: (text) => PHONE_PATTERN.test(text),
+      })
+  );
 }
 
 /** A `search` query parameter. The empty string, its default, matches everything. */

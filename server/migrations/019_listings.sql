@@ -8,6 +8,8 @@ CREATE TABLE listings (
   photo_ids uuid[] NOT NULL DEFAULT '{}' CHECK (cardinality(photo_ids) <= 6),
   -- A deleted listing keeps its row as 'removed', because its conversations stay readable.
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'sold', 'removed')),
+  -- The number of unresolved reports.
+  report_count integer NOT NULL DEFAULT 0 CHECK (report_count >= 0),
   -- True while the listing awaits a manager's review.
   hidden boolean NOT NULL DEFAULT false,
   search_text text GENERATED ALWAYS AS (normalize_search_text(title || ' ' || description)) STORED,

@@ -1,0 +1,97 @@
+import { mapPage } from '../../db/pagination.js';
+import { runInTransaction } from '../../db/transaction.js';
+import { ForbiddenError, NotFoundError } from '../../errors.js';
+import { serializeUserSummary } from '../profiles/userSummary.js';
+import { lockActiveUser } from '../sessions/sessionService.js';
+import { signPhotoUrl, signThumbnailUrl } from '../uploads/photoUrls.js';
+import { attachUploads, detachUploads } from '../uploads/uploadService.js';
+import { deleteCommentsByAuthor } from './postCommentQueries.js';
+import * as postQueries from './postQueries.js';
+
+function serializePost(context, post) {
+  return {
+    ...post,
+    author: serializeUserSummary(context, post.author),
+    imageUrls: post.imageIds.map((id) => signPhotoUrl(context, id)),
+    thumbnailUrls: post.imageIds.map((id) => signThumbnailUrl(context, id)),
+  };
+}
+
+function assertPostFound(post) {
+  if (!post) {
+    throw new NotFoundError('This post is no longer available.');
+  }
+}
+
+/** Returns the post, locked so that it cannot be deleted or hidden before the transaction ends. */
+export async function lockVisiblePost(transaction, user, postId) {
+  const post = await postQueries.findVisiblePostForUpdate(transaction, { viewer: user, postId });
+  assertPostFound(post);
+  return post;
+}
+
+export async function listPosts(context, user, page) {
+  const posts = await postQueries.listVisiblePosts(context.pool, { viewer: user, page });
+  return mapPage(posts, (post) => serializePost(context, post));
+}
+
+export async function getPost(context, user, postId) {
+  const post = await postQueries.findVisiblePost(context.pool, { viewer: user, postId });
+  assertPostFound(post);
+  return serializePost(context, post);
+}
+
+export function createPost(context, user, { text, imageIds }) {
+  return runInTransaction(context.pool, async (transaction) => {
+    await lockActiveUser(transaction, user.id);
+    await attachUploads(transaction, { ownerId: user.id, fieldName: 'imageIds', uploadIds: imageIds });
+    const { id: postId } = await postQueries.insertPost(transaction, {
+      authorId: user.id,
+      text,
+      imageIds,
+      now: context.clock.now(),
+    });
+    return serializePost(context, await postQueries.findVisiblePost(transaction, { viewer: user, postId }));
+  });
+}
+
+/** Deletes a post that the caller has locked, with its likes, comments and reports. */
+export async function removePost(transaction, postId) {
+  const { imageIds } = await postQueries.deletePost(transaction, postId);
+  await detachUploads(transaction, imageIds);
+}
+
+export function deleteOwnPost({ pool }, user, postId) {
+  return runInTransaction(pool, async (transaction) => {
+    const post = await lockVisiblePost(transaction, user, postId);
+    if (post.authorId !== user.id) {
+      throw new ForbiddenError();
+    }
+    await removePost(transaction, postId);
+  });
+}
+
+export function likePost(context, user, postId) {
+  return runInTransaction(context.pool, async (transaction) => {
+    const post = await lockVisiblePost(transaction, user, postId);
+    const insertedCount = await postQueries.insertLike(transaction, { postId, userId: user.id });
+    return serializePost(context, { ...post, isLiked: true, likeCount: post.likeCount + insertedCount });
+  });
+}
+
+export function unlikePost({ pool }, user, postId) {
+  return runInTransaction(pool, async (transaction) => {
+    await lockVisiblePost(transaction, user, postId);
+    await postQueries.deleteLike(transaction, { postId, userId: user.id });
+  });
+}
+
+/** Deletes the posts, comments and likes of a deleted account. */
+export async function erasePostData(_context, transaction, userId) {
+  const posts = await postQueries.deletePostsByAuthor(transaction, userId);
+  for (const { imageIds } of posts) {
+    await detachUploads(transaction, imageIds);
+  }
+  await deleteCommentsByAuthor(transaction, userId);
+  await postQueries.deleteLikesByUser(transaction, userId);
+}

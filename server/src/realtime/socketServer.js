@@ -1,5 +1,4 @@
 import { hasStaffAccess } from '@fanlight/contracts/roles';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import {
   assertActiveUser,
@@ -8,20 +7,34 @@ import {
 } from '../domains/sessions/sessionService.js';
 import { convertToApiError } from '../http/errorHandler.js';
 import { createWriteLimiter } from '../rateLimits.js';
+import { createClusterAdapter } from './clusterAdapter.js';
 import { BUILDING_ROOM, getSessionRoom, getUserRoom, STAFF_ROOM } from './rooms.js';
 import { SOCKET_HANDLERS } from './socketHandlerRegistry.js';
 
 const MAX_PACKET_BYTES = 100 * 1024;
+const RESYNCHRONIZE_EVENT = 'cluster:resynchronize';
 
 export function createSocketServer({ pool, logger }) {
-  return new Server({
+  const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,
-    adapter: createAdapter(pool, {
-      errorHandler: (error) => logger.warn({ err: error }, 'socket adapter query failed'),
-    }),
+    adapter: createClusterAdapter({ pool, logger, onReconnect: resynchronizeCluster }),
   });
+
+  // A phone whose transport closes reconnects, is authenticated again and refetches.
+  function closeLocalTransports() {
+    io.sockets.sockets.forEach((socket) => socket.conn.close());
+  }
+
+  // While this process had no database, it could neither receive events nor publish them.
+  function resynchronizeCluster() {
+    closeLocalTransports();
+    io.serverSideEmit(RESYNCHRONIZE_EVENT);
+  }
+
+  io.on(RESYNCHRONIZE_EVENT, closeLocalTransports);
+  return io;
 }
 
 async function authenticateHandshake(context, socket, next) {

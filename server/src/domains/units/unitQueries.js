@@ -1,5 +1,5 @@
 import { INTEGER_ASCENDING, queryPage, TEXT_ASCENDING } from '../../db/pagination.js';
-import { queryRow } from '../../db/query.js';
+import { executeStatement, queryRow, queryRows } from '../../db/query.js';
 
 export function findUnitWithResidents(database, unitId) {
   return queryRow(
@@ -30,4 +30,53 @@ export function listUnits(database, { search, page }) {
     [search],
     { keyset: { floor: INTEGER_ASCENDING, labelLength: INTEGER_ASCENDING, label: TEXT_ASCENDING }, page },
   );
+}
+
+export function countUnits(database) {
+  return queryRow(
+    database,
+    `SELECT count(*)::integer AS total,
+            count(DISTINCT floor)::integer AS floors,
+            (SELECT count(DISTINCT unit_id) FROM users WHERE status = 'active')::integer AS occupied
+     FROM units`,
+  );
+}
+
+/** Returns the members of `labels` that a unit already has, ignoring case. */
+export async function listExistingLabels(database, labels) {
+  const rows = await queryRows(
+    database,
+    `SELECT candidates.label
+     FROM unnest($1::text[]) AS candidates (label)
+     JOIN units ON lower(units.label) = lower(candidates.label)`,
+    [labels],
+  );
+  return rows.map((row) => row.label);
+}
+
+/** Inserts the units whose labels are free, and returns them. The fixed order keeps concurrent batches from deadlocking. */
+export function insertMissingUnits(database, units) {
+  return queryRows(
+    database,
+    `INSERT INTO units (label, floor)
+     SELECT label, floor FROM unnest($1::text[], $2::integer[]) AS candidates (label, floor) ORDER BY lower(label)
+     ON CONFLICT (lower(label)) DO NOTHING
+     RETURNING id, label, floor`,
+    [units.map((unit) => unit.label), units.map((unit) => unit.floor)],
+  );
+}
+
+export function updateUnit(database, unitId, { label, floor }) {
+  return queryRow(
+    database,
+    `UPDATE units
+     SET label = coalesce($2, label), floor = coalesce($3, floor)
+     WHERE id = $1
+     RETURNING id, label, floor`,
+    [unitId, label, floor],
+  );
+}
+
+export function deleteUnit(database, unitId) {
+  return executeStatement(database, 'DELETE FROM units WHERE id = $1', [unitId]);
 }

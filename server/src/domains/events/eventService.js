@@ -1,0 +1,124 @@
+import { isDeepStrictEqual } from 'node:util';
+import { tz } from '@date-fns/tz';
+import { findEventTimeErrors, hasEventEnded } from '@fanlight/contracts/events';
+import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
+import { format } from 'date-fns';
+import { mapPage } from '../../db/pagination.js';
+import { runInTransaction } from '../../db/transaction.js';
+import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
+import { BUILDING_ROOM } from '../../realtime/rooms.js';
+import { notifyBuilding, notifyUsers } from '../notifications/notificationService.js';
+import * as eventQueries from './eventQueries.js';
+
+// A change of capacity does not affect those who already have a spot.
+const NOTIFIED_FIELD_NAMES = ['title', 'place', 'description', 'start', 'end'];
+
+export function serializeEvent(event, user) {
+  return { ...event, isAttending: event.rsvpIds.includes(user.id) };
+}
+
+function assertEventExists(event) {
+  if (!event) {
+    throw new NotFoundError('This event is no longer available.');
+  }
+}
+
+export function assertEventOpen(event, now) {
+  if (event.cancelledAt) {
+    throw new ConflictError('event_cancelled', 'This event was cancelled.');
+  }
+  if (hasEventEnded(event, now)) {
+    throw new ConflictError('event_ended', 'This event has ended.');
+  }
+}
+
+function assertValidTimes(event, now) {
+  const fieldErrors = findEventTimeErrors(event, now);
+  if (fieldErrors) {
+    throw new ValidationError(fieldErrors);
+  }
+}
+
+function assertCapacityCoversRsvps({ capacity, rsvpCount }) {
+  if (capacity !== null && capacity < rsvpCount) {
+    const message = `${rsvpCount} people are already going. Allow at least that many.`;
+    throw new ConflictError('capacity_below_rsvp_count', message, { capacity: message });
+  }
+}
+
+function buildNotification(event, user, titlePrefix) {
+  const startText = format(event.start, 'EEE, MMM d, h:mm a', { in: tz(user.timeZone) });
+  return {
+    category: 'community',
+    title: `${titlePrefix}: ${event.title}`,
+    body: `${startText} · ${event.place}`,
+    targetType: 'event',
+    targetId: event.id,
+    actorId: user.id,
+  };
+}
+
+export async function lockEvent(transaction, user, eventId) {
+  const event = await eventQueries.findEventForUpdate(transaction, { eventId, viewer: user });
+  assertEventExists(event);
+  return event;
+}
+
+export async function listEvents({ pool, clock }, user, { period, ...page }) {
+  const filter = { viewer: user, now: clock.now(), page };
+  const eventPage = await (period === 'past'
+    ? eventQueries.listPastEvents(pool, filter)
+    : eventQueries.listUpcomingEvents(pool, filter));
+  return mapPage(eventPage, (event) => serializeEvent(event, user));
+}
+
+export async function getEvent({ pool }, user, eventId) {
+  const event = await eventQueries.findEventById(pool, { eventId, viewer: user });
+  assertEventExists(event);
+  return serializeEvent(event, user);
+}
+
+export function createEvent(context, user, input) {
+  const now = context.clock.now();
+  assertValidTimes(input, now);
+  return runInTransaction(context.pool, async (transaction) => {
+    const { id } = await eventQueries.insertEvent(transaction, { ...input, now });
+    const event = await eventQueries.findEventById(transaction, { eventId: id, viewer: user });
+    await notifyBuilding(context, transaction, buildNotification(event, user, 'New event'));
+    return serializeEvent(event, user);
+  });
+}
+
+export function updateEvent(context, user, eventId, changes) {
+  const now = context.clock.now();
+  return runInTransaction(context.pool, async (transaction) => {
+    const previousEvent = await lockEvent(transaction, user, eventId);
+    assertEventOpen(previousEvent, now);
+    const event = { ...previousEvent, ...changes };
+    assertValidTimes(event, now);
+    assertCapacityCoversRsvps(event);
+
+    const attendance = await eventQueries.updateEventDetails(transaction, event);
+    transaction.afterCommit(() =>
+      context.realtime.emitToRooms([BUILDING_ROOM], SOCKET_EVENTS.eventRsvp, attendance),
+    );
+    if (NOTIFIED_FIELD_NAMES.some((name) => !isDeepStrictEqual(event[name], previousEvent[name]))) {
+      await notifyUsers(context, transaction, event.rsvpIds, buildNotification(event, user, 'Event changed'));
+    }
+    return serializeEvent({ ...event, revision: attendance.revision }, user);
+  });
+}
+
+export function cancelEvent(context, user, eventId) {
+  const now = context.clock.now();
+  return runInTransaction(context.pool, async (transaction) => {
+    const event = await lockEvent(transaction, user, eventId);
+    if (event.cancelledAt) {
+      return serializeEvent(event, user);
+    }
+    assertEventOpen(event, now);
+    await eventQueries.markEventCancelled(transaction, eventId, now);
+    await notifyUsers(context, transaction, event.rsvpIds, buildNotification(event, user, 'Event cancelled'));
+    return serializeEvent({ ...event, cancelledAt: now }, user);
+  });
+}

@@ -1,0 +1,98 @@
+import { runInTransaction } from '../../db/transaction.js';
+import { ConflictError, ValidationError } from '../../errors.js';
+import { notifyUsers } from '../notifications/notificationService.js';
+import { resolveUnit } from '../units/unitService.js';
+import { attachUploads, detachUploads } from '../uploads/uploadService.js';
+import * as packageQueries from './packageQueries.js';
+import { assertPackageVisible, listRecipientIds, serializePackage } from './packageService.js';
+
+const NO_COLLECTION = { collectorId: null, collectorName: null, releasedBy: null, collectedAt: null };
+
+function notifyRecipients(context, transaction, parcel, content) {
+  return notifyUsers(context, transaction, listRecipientIds(parcel), {
+    category: 'packages',
+    targetType: 'package',
+    targetId: parcel.id,
+    ...content,
+  });
+}
+
+async function lockWaitingPackage(transaction, user, packageId) {
+  const parcel = await packageQueries.findPackageForUpdate(transaction, packageId);
+  assertPackageVisible(parcel, user);
+  if (parcel.status === 'collected') {
+    throw new ConflictError('package_collected', 'This package has already been collected.');
+  }
+  return parcel;
+}
+
+export function logPackage(context, user, input) {
+  return runInTransaction(context.pool, async (transaction) => {
+    const unit = await resolveUnit(transaction, input.unitId);
+    await attachUploads(transaction, { ownerId: user.id, fieldName: 'photoId', uploadIds: [input.photoId] });
+    const { id } = await packageQueries.insertPackage(transaction, {
+      ...input,
+      loggedBy: user.id,
+      recipientIds: unit.residentIds,
+      now: context.clock.now(),
+    });
+    const parcel = await packageQueries.findPackageById(transaction, id);
+    await notifyRecipients(context, transaction, parcel, {
+      title: 'You have a package',
+      body: `Delivered by ${parcel.carrier}. Collect it at the front desk.`,
+    });
+    return serializePackage(context, parcel);
+  });
+}
+
+export function recordCollection(context, user, packageId, { collectorId, collectorName }) {
+  return runInTransaction(context.pool, async (transaction) => {
+    const waitingParcel = await lockWaitingPackage(transaction, user, packageId);
+    if (collectorId && !listRecipientIds(waitingParcel).includes(collectorId)) {
+      throw new ValidationError({ collectorId: 'Choose one of the recipients, or enter a name.' });
+    }
+    await packageQueries.updateCollection(transaction, packageId, {
+      collectorId,
+      collectorName: collectorId ? null : collectorName,
+      releasedBy: user.id,
+      collectedAt: context.clock.now(),
+    });
+    const parcel = await packageQueries.findPackageById(transaction, packageId);
+    await notifyRecipients(context, transaction, parcel, {
+      title: 'Package collected',
+      body: `${parcel.collectorName} collected your ${parcel.carrier} package.`,
+      actorId: collectorId,
+    });
+    return serializePackage(context, parcel);
+  });
+}
+
+export function undoCollection(context, user, packageId) {
+  return runInTransaction(context.pool, async (transaction) => {
+    const parcel = await packageQueries.findPackageForUpdate(transaction, packageId);
+    assertPackageVisible(parcel, user);
+    if (parcel.status === 'waiting') {
+      return serializePackage(context, parcel);
+    }
+    await packageQueries.updateCollection(transaction, packageId, NO_COLLECTION);
+    await notifyRecipients(context, transaction, parcel, {
+      title: 'Your package is still waiting',
+      body: `The front desk marked your ${parcel.carrier} package as collected by mistake.`,
+    });
+    return serializePackage(context, await packageQueries.findPackageById(transaction, packageId));
+  });
+}
+
+export function deletePackage(context, user, packageId) {
+  return runInTransaction(context.pool, async (transaction) => {
+    const parcel = await lockWaitingPackage(transaction, user, packageId);
+    await packageQueries.deletePackage(transaction, packageId);
+    await detachUploads(transaction, [parcel.photoId]);
+    await notifyRecipients(context, transaction, parcel, {
+      title: 'Package logged by mistake',
+      body: `The front desk removed the ${parcel.carrier} package from your list.`,
+      targetType: null,
+      targetId: null,
+    });
+  });
+}

@@ -9,3 +9,6 @@ export const MUTABLE_NOTIFICATION_CATEGORIES = [
   'community',
   'management',
 ];
+
+/** The background poll returns no older notification, so the phone can forget that it showed one. */
+export const MAX_ALERT_AGE_HOURS = 72;

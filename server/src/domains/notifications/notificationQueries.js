@@ -1,4 +1,4 @@
-import { queryRow, queryRows } from '../../db/query.js';
+import { executeStatement, queryRow, queryRows } from '../../db/query.js';
 
 /** Inserts a notification for the active users among `userIds`, and returns them split by `should_alert`. */
 export function insertNotification(database, { userIds, content, now }) {
@@ -38,4 +38,20 @@ export async function listActiveUserIdsByRole(database, roles) {
     roles,
   ]);
   return users.map((user) => user.id);
+}
+
+export function updateTargetNotifications(database, { targetId, title, body }) {
+  return executeStatement(database, 'UPDATE notifications SET title = $2, body = $3 WHERE target_id = $1', [
+    targetId,
+    title,
+    body,
+  ]);
+}
+
+export function deleteTargetNotifications(database, targetId) {
+  return executeStatement(database, 'DELETE FROM notifications WHERE target_id = $1', [targetId]);
+}
+
+export function deleteNotificationsBefore(database, cutoff) {
+  return executeStatement(database, 'DELETE FROM notifications WHERE created_at < $1', [cutoff]);
 }

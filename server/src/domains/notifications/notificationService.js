@@ -3,11 +3,13 @@
 // Rows are written in the caller's transaction, and `notification:new` is emitted after it commits.
 import { USER_ROLES } from '@fanlight/contracts/roles';
 import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
+import { subDays } from 'date-fns';
 import { BUILDING_ROOM } from '../../realtime/rooms.js';
 import * as notificationQueries from './notificationQueries.js';
 
 const CONTENT_DEFAULTS = { targetType: null, targetId: null, actorId: null, urgent: false };
 const MAX_BODY_CODE_POINTS = 160;
+const RETENTION_DAYS = 90;
 
 function truncateBody(body) {
   const codePoints = [...body];
@@ -60,4 +62,21 @@ export async function notifyBuilding(context, transaction, content) {
       excludedUserIds: [content.actorId, ...mutedUserIds],
     });
   await deliverNotification(context, transaction, { userIds, content, emitAlert });
+}
+
+/** Replaces the text of the notifications about an edited record. No one is alerted again. */
+export function editTargetNotifications(transaction, targetId, { title, body }) {
+  return notificationQueries.updateTargetNotifications(transaction, {
+    targetId,
+    title,
+    body: truncateBody(body),
+  });
+}
+
+export function deleteTargetNotifications(transaction, targetId) {
+  return notificationQueries.deleteTargetNotifications(transaction, targetId);
+}
+
+export function pruneNotifications({ pool, clock }) {
+  return notificationQueries.deleteNotificationsBefore(pool, subDays(clock.now(), RETENTION_DAYS));
 }

@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 import { colors } from '../styles/tokens';
 
 /** Returns a `refreshControl` element that spins for a pull only, not for background refetches. */
-export function usePullToRefresh(refetch) {
+export function usePullToRefresh(refetch, { tintColor = colors.brand } = {}) {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh() {
@@ -16,7 +16,7 @@ export function usePullToRefresh(refetch) {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
-      tintColor={colors.brand}
+      tintColor={tintColor}
       colors={[colors.brand]}
     />
   );

@@ -8,7 +8,7 @@ export function createListenerSet() {
         listeners.delete(listener);
       };
     },
-    notifyListeners: () => listeners.forEach((listener) => listener()),
+    notifyListeners: (...parameters) => listeners.forEach((listener) => listener(...parameters)),
   };
 }
 

@@ -18,11 +18,8 @@ export function listVisibleComments(database, { viewerId, postId, page }) {
   );
 }
 
-export function findComment(database, { postId, commentId }) {
-  return queryRow(database, 'SELECT id, author_id FROM post_comments WHERE post_id = $1 AND id = $2', [
-    postId,
-    commentId,
-  ]);
+export function findCommentById(database, commentId) {
+  return queryRow(database, 'SELECT post_id, author_id FROM post_comments WHERE id = $1', [commentId]);
 }
 
 export function insertComment(database, { postId, authorId, text, now }) {

@@ -58,19 +58,19 @@ export function createComment(context, user, postId, { text }) {
 }
 
 /** A manager may delete anyone's comment, which is audited. */
-export function deleteComment(context, user, { postId, commentId }) {
+export function deleteComment(context, user, commentId) {
   return runInTransaction(context.pool, async (transaction) => {
-    await lockVisiblePost(transaction, user, postId);
-    const comment = await postCommentQueries.findComment(transaction, { postId, commentId });
+    const comment = await postCommentQueries.findCommentById(transaction, commentId);
     if (!comment) {
       throw new NotFoundError('This comment is no longer available.');
     }
+    await lockVisiblePost(transaction, user, comment.postId);
     const isAuthor = comment.authorId === user.id;
     if (!isAuthor && !isManager(user)) {
       throw new ForbiddenError();
     }
-    await postCommentQueries.deleteComment(transaction, commentId);
-    if (!isAuthor) {
+    const deletedCount = await postCommentQueries.deleteComment(transaction, commentId);
+    if (deletedCount > 0 && !isAuthor) {
       await recordAuditEntry(context, transaction, {
         actorId: user.id,
         action: 'moderation.removed',

@@ -44,9 +44,8 @@ export function registerPostRoutes(router, context) {
     response.status(201).json(comment);
   });
 
-  router.delete('/posts/:id/comments/:commentId', async (request, response) => {
-    const { id: postId, commentId } = request.params;
-    await postCommentService.deleteComment(context, request.user, { postId, commentId });
+  router.delete('/comments/:id', async (request, response) => {
+    await postCommentService.deleteComment(context, request.user, request.params.id);
     response.status(204).end();
   });
 }

@@ -1,3 +1,6 @@
+import { buildEnumField } from './fields.js';
+import { pageQuerySchema } from './pagination.js';
+
 export const AUDIT_ACTIONS = [
   'account.approved',
   'account.rejected',
@@ -21,3 +24,10 @@ export const AUDIT_ACTIONS = [
   'booking.cancelled',
   'booking.refunded',
 ];
+
+/** An action's category is the part before the dot. */
+const AUDIT_CATEGORIES = AUDIT_ACTIONS.map((action) => action.split('.')[0]);
+
+export const auditListQuerySchema = pageQuerySchema.shape({
+  category: buildEnumField([...AUDIT_CATEGORIES, 'all']).default('all'),
+});

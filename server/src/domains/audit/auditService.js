@@ -11,3 +11,7 @@ export function recordAuditEntry({ clock }, transaction, entry) {
   }
   return auditQueries.insertAuditEntry(transaction, { ...entry, now: clock.now() });
 }
+
+export function listAuditEntries({ pool }, { category, ...page }) {
+  return auditQueries.listAuditEntries(pool, { category, page });
+}

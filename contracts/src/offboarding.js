@@ -1,0 +1,4 @@
+import { object } from 'yup';
+import { passwordField } from './sessions.js';
+
+export const accountDeletionSchema = object({ password: passwordField });

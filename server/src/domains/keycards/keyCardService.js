@@ -1,0 +1,138 @@
+import {
+  CARD_REVOKED_CODE,
+  CARD_REVOKED_MESSAGE,
+  CREDENTIAL_LIFETIME_HOURS,
+  WINDOW_DURATION_MS,
+} from '@fanlight/contracts/keycards';
+import { addHours, subMilliseconds } from 'date-fns';
+import { mapPage } from '../../db/pagination.js';
+import { runInTransaction } from '../../db/transaction.js';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../errors.js';
+import { recordAuditEntry } from '../audit/auditService.js';
+import { notifyUsers } from '../notifications/notificationService.js';
+import { endUserSessions } from '../sessions/sessionService.js';
+import { serializeCardHolder } from './cardHolder.js';
+import * as keyCardQueries from './keyCardQueries.js';
+import { deriveHourKeys, generateSeed } from './keyDerivation.js';
+
+const REVOCATION = {
+  action: 'keycard.revoked',
+  title: 'Your key card was disabled',
+  body: 'It no longer opens doors. Contact management for a new one.',
+};
+
+const REISSUE = {
+  action: 'keycard.reissued',
+  title: 'You have a new key card',
+  body: 'It is ready to use. Your previous card no longer opens doors.',
+};
+
+function serializeKeyCard(context, { holder, holderName, unitLabel, ...card }) {
+  return { ...card, holder: serializeCardHolder(context, holder, unitLabel) };
+}
+
+async function getKeyCard(context, database, cardId) {
+  const card = await keyCardQueries.findKeyCardById(database, { cardId, now: context.clock.now() });
+  if (!card) {
+    throw new NotFoundError('This key card no longer exists.');
+  }
+  return serializeKeyCard(context, card);
+}
+
+/** Issues a card that replaces any earlier one, and returns `{ id }`. The caller has locked the user row. */
+export async function issueKeyCard({ clock }, transaction, userId) {
+  const now = clock.now();
+  const expiresAt = addHours(now, CREDENTIAL_LIFETIME_HOURS);
+  await keyCardQueries.supersedeCurrentKeyCard(transaction, { userId, now });
+  return keyCardQueries.insertKeyCard(transaction, { userId, seed: generateSeed(), now, expiresAt });
+}
+
+export function revokeUserKeyCard({ clock }, transaction, userId) {
+  return keyCardQueries.revokeCurrentKeyCard(transaction, { userId, now: clock.now() });
+}
+
+/** Invalidates every hour key issued so far. The card keeps its id. */
+export function rotateKeyCardSeed(_context, transaction, userId) {
+  return keyCardQueries.updateKeyCardSeed(transaction, { userId, seed: generateSeed() });
+}
+
+/** Extends the user's card to CREDENTIAL_LIFETIME_HOURS from now, and returns the keys for that period. */
+export async function refreshCredential({ pool, clock }, user) {
+  const now = clock.now();
+  const expiresAt = addHours(now, CREDENTIAL_LIFETIME_HOURS);
+  const card = await keyCardQueries.updateKeyCardExpiry(pool, {
+    userId: user.id,
+    sessionId: user.sessionId,
+    expiresAt,
+  });
+  if (!card) {
+    throw new ForbiddenError(CARD_REVOKED_CODE, CARD_REVOKED_MESSAGE);
+  }
+  return { cardId: card.id, state: 'active', expiresAt, serverTime: now, ...deriveHourKeys(card, now) };
+}
+
+/** Returns what a reader needs to verify offline. The keys also cover the previous window, which it accepts. */
+export async function listActiveCredentials({ pool }, now) {
+  const cards = await keyCardQueries.listActiveCardSeeds(pool, now);
+  const start = subMilliseconds(now, WINDOW_DURATION_MS);
+  return cards.map((card) => ({
+    cardId: card.id,
+    expiresAt: card.expiresAt,
+    ...deriveHourKeys(card, start),
+  }));
+}
+
+export async function listKeyCards(context, { state, search, ...page }) {
+  const filter = { now: context.clock.now(), state, search, page };
+  const cardPage = await keyCardQueries.listCurrentKeyCards(context.pool, filter);
+  return mapPage(cardPage, (card) => serializeKeyCard(context, card));
+}
+
+async function recordCardChange(context, transaction, { manager, card, change: { action, title, body } }) {
+  await recordAuditEntry(context, transaction, {
+    actorId: manager.id,
+    action,
+    targetId: card.id,
+    subjectUserId: card.userId,
+  });
+  await notifyUsers(context, transaction, [card.userId], {
+    category: 'account',
+    title,
+    body,
+    targetType: 'keycard',
+    targetId: card.id,
+  });
+}
+
+export function revokeKeyCard(context, manager, cardId) {
+  return runInTransaction(context.pool, async (transaction) => {
+    const { userId } = await getKeyCard(context, transaction, cardId);
+    await keyCardQueries.findHolderForUpdate(transaction, userId);
+    // Read again under the lock: a concurrent reissue may have replaced this card.
+    const card = await getKeyCard(context, transaction, cardId);
+    if (card.state === 'revoked') {
+      return card;
+    }
+    await revokeUserKeyCard(context, transaction, userId);
+    await recordCardChange(context, transaction, { manager, card, change: REVOCATION });
+    return getKeyCard(context, transaction, cardId);
+  });
+}
+
+export function reissueKeyCard(context, manager, userId) {
+  return runInTransaction(context.pool, async (transaction) => {
+    const holder = await keyCardQueries.findHolderForUpdate(transaction, userId);
+    if (!holder) {
+      throw new NotFoundError('This account no longer exists.');
+    }
+    if (holder.status !== 'active') {
+      throw new ConflictError('account_not_active', 'Only an active account can have a key card.');
+    }
+    const { id } = await issueKeyCard(context, transaction, userId);
+    // A stolen phone that stayed signed in would fetch the new card.
+    await endUserSessions(context, transaction, { userId });
+    const card = await getKeyCard(context, transaction, id);
+    await recordCardChange(context, transaction, { manager, card, change: REISSUE });
+    return card;
+  });
+}

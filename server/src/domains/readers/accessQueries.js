@@ -1,0 +1,65 @@
+import { ID_TIEBREAK, queryPage, TIME_DESCENDING } from '../../db/pagination.js';
+import { executeStatement, queryRow } from '../../db/query.js';
+
+/** Authenticates a reader and reads a card in one round trip. The card's columns are null if there is none. */
+export function findReaderWithCard(database, { tokenHash, cardId }) {
+  return queryRow(
+    database,
+    `SELECT readers.id AS reader_id,
+            key_cards.user_id, key_cards.credential_seed, key_cards.expires_at, key_cards.revoked_at
+     FROM readers
+     LEFT JOIN key_cards ON key_cards.id = $2
+     WHERE readers.token_hash = $1 AND readers.revoked_at IS NULL`,
+    [tokenHash, cardId],
+  );
+}
+
+export function findCardWithHolder(database, cardId) {
+  return queryRow(
+    database,
+    `SELECT key_cards.user_id, key_cards.credential_seed, key_cards.expires_at, key_cards.revoked_at,
+            user_summaries.summary AS holder, units.label AS unit_label
+     FROM key_cards
+     JOIN users ON users.id = key_cards.user_id
+     JOIN user_summaries ON user_summaries.id = users.id
+     LEFT JOIN units ON units.id = users.unit_id
+     WHERE key_cards.id = $1`,
+    [cardId],
+  );
+}
+
+export function insertAccessEvent(database, { readerId, scannedBy, holderId, reason, now }) {
+  return executeStatement(
+    database,
+    `INSERT INTO access_events (reader_id, scanned_by, holder_id, refusal_reason, created_at)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [readerId, scannedBy, holderId, reason, now],
+  );
+}
+
+export function listAccessEvents(database, { result, search, page }) {
+  return queryPage(
+    database,
+    `SELECT access_events.id, access_events.created_at,
+            access_events.refusal_reason IS NULL AS granted, access_events.refusal_reason AS reason,
+            access_events.reader_id, readers.name AS reader_name, staff.name AS scanned_by_name,
+            (SELECT summary FROM user_summaries WHERE id = holders.id) AS holder, units.label AS unit_label
+     FROM access_events
+     LEFT JOIN readers ON readers.id = access_events.reader_id
+     LEFT JOIN users staff ON staff.id = access_events.scanned_by
+     LEFT JOIN users holders ON holders.id = access_events.holder_id
+     LEFT JOIN units ON units.id = holders.unit_id
+     WHERE ($1 = 'all' OR access_events.refusal_reason IS NOT NULL)
+       AND ($2 = '' OR access_events.holder_id = ANY (ARRAY(
+         SELECT users.id
+         FROM users
+         LEFT JOIN units ON units.id = users.unit_id
+         WHERE contains_search_text(users.name, $2) OR contains_search_text(units.label, $2)
+       )))
+       AND (access_events.created_at, access_events.id) < ($3, $4)
+     ORDER BY access_events.created_at DESC, access_events.id DESC
+     LIMIT $5`,
+    [result, search],
+    { keyset: { createdAt: TIME_DESCENDING, id: ID_TIEBREAK }, page },
+  );
+}

@@ -43,7 +43,12 @@ export const localNotifications = {
     return scheduleNotificationAsync({
       identifier: id,
       // iOS stores `data` as a property list, which has no null.
-      content: { title, body, sound: true, data: { id, targetType: targetType ?? '', targetId: targetId ?? '' } },
+      content: {
+        title,
+        body,
+        sound: true,
+        data: { id, targetType: targetType ?? '', targetId: targetId ?? '' },
+      },
       trigger: { channelId: CHANNEL_ID },
     });
   },

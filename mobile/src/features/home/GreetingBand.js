@@ -24,7 +24,13 @@ export function GreetingBand({ user, unreadCount = 0 }) {
         <AppText variant="captionStrong" color={colors.inverseText} numberOfLines={2}>
           {joinDetails(user.building.name, roleOrUnit)}
         </AppText>
-        <AppText role="heading" variant="display" color={colors.inverseText} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant="display"
+          color={colors.inverseText}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
           Hello, {firstName}
         </AppText>
       </View>

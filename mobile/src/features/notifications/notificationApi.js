@@ -4,7 +4,9 @@ const invalidatesTags = ['Notification', 'Home'];
 
 export const notificationApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listNotifications: build.infiniteQuery(definePagedList('Notification', () => ({ url: '/notifications' }))),
+    listNotifications: build.infiniteQuery(
+      definePagedList('Notification', () => ({ url: '/notifications' })),
+    ),
     markNotificationRead: build.mutation({
       query: (id) => ({ method: 'POST', url: `/notifications/${id}/read` }),
       invalidatesTags,

@@ -9,7 +9,12 @@ function Megaphone() {
       <Path d="m66 72 50-26v84l-50-26z" fill={artworkColors.orange} />
       <Rect x={30} y={70} width={42} height={36} rx={12} fill={artworkColors.amber} />
       <Rect x={111} y={40} width={13} height={96} rx={6.5} fill={artworkColors.darkOrange} />
-      <Path d="m136 68 14-8M139 88h17M136 108l14 8" stroke={artworkColors.amber} strokeWidth={6} strokeLinecap="round" />
+      <Path
+        d="m136 68 14-8M139 88h17M136 108l14 8"
+        stroke={artworkColors.amber}
+        strokeWidth={6}
+        strokeLinecap="round"
+      />
     </G>
   );
 }
@@ -17,7 +22,13 @@ function Megaphone() {
 function WarningSign() {
   return (
     <G>
-      <Path d="m90 42 48 84H42z" fill={artworkColors.orange} stroke={artworkColors.orange} strokeWidth={16} strokeLinejoin="round" />
+      <Path
+        d="m90 42 48 84H42z"
+        fill={artworkColors.orange}
+        stroke={artworkColors.orange}
+        strokeWidth={16}
+        strokeLinejoin="round"
+      />
       <Rect x={84} y={66} width={12} height={35} rx={6} fill={artworkColors.white} />
       <Circle cx={90} cy={114} r={7} fill={artworkColors.white} />
     </G>

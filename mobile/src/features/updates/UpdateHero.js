@@ -12,10 +12,16 @@ export function UpdateHero({ update }) {
   }
   return (
     <>
-      <PressArea aria-label="Open photo" onPress={() => setIsViewerOpen(true)} style={StyleSheet.absoluteFill}>
+      <PressArea
+        aria-label="Open photo"
+        onPress={() => setIsViewerOpen(true)}
+        style={StyleSheet.absoluteFill}
+      >
         <Photo url={update.imageUrl} style={StyleSheet.absoluteFill} />
       </PressArea>
-      {isViewerOpen && <PhotoViewer urls={[update.imageUrl]} initialIndex={0} onClose={() => setIsViewerOpen(false)} />}
+      {isViewerOpen && (
+        <PhotoViewer urls={[update.imageUrl]} initialIndex={0} onClose={() => setIsViewerOpen(false)} />
+      )}
     </>
   );
 }

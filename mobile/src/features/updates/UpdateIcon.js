@@ -4,7 +4,11 @@ import { UnreadMark } from '../notifications/UnreadMark';
 export function UpdateIcon({ update }) {
   return (
     <UnreadMark isUnread={!update.isRead}>
-      {update.urgent ? <IconCircle icon="alert-outline" tone="danger" /> : <IconCircle icon="bullhorn-outline" />}
+      {update.urgent ? (
+        <IconCircle icon="alert-outline" tone="danger" />
+      ) : (
+        <IconCircle icon="bullhorn-outline" />
+      )}
     </UnreadMark>
   );
 }

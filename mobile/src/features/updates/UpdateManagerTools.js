@@ -52,7 +52,9 @@ export function UpdateManagerTools({ update }) {
       <ItemRow
         icon="eye-outline"
         tone="info"
-        title={readCount > 0 ? `Read by ${formatCount(readCount, 'person', 'people')}` : 'No one has read it yet'}
+        title={
+          readCount > 0 ? `Read by ${formatCount(readCount, 'person', 'people')}` : 'No one has read it yet'
+        }
         subtitle="Only managers see this"
       />
       {update.isPinned && <PinRow update={update} />}

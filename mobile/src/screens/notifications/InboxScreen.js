@@ -33,7 +33,12 @@ export function InboxScreen() {
 
   return (
     <Screen title="Notifications" headerAction={list.firstPage?.unreadCount > 0 && <MarkAllReadButton />}>
-      <PagedList list={list} renderItem={renderNotification} getSectionTitle={getSectionTitle} empty={EMPTY_STATE} />
+      <PagedList
+        list={list}
+        renderItem={renderNotification}
+        getSectionTitle={getSectionTitle}
+        empty={EMPTY_STATE}
+      />
     </Screen>
   );
 }

@@ -33,9 +33,19 @@ export function UpdateFormScreen({ navigation, route: { params = {} } }) {
   });
 
   return (
-    <FormScreen title={update ? 'Edit update' : 'New update'} form={form} submitLabel={update ? 'Save changes' : 'Post to everyone'}>
+    <FormScreen
+      title={update ? 'Edit update' : 'New update'}
+      form={form}
+      submitLabel={update ? 'Save changes' : 'Post to everyone'}
+    >
       <TextField form={form} name="title" label="Title" placeholder="What is happening?" nextField="body" />
-      <TextField form={form} name="body" label="Message" placeholder="When, where, and what residents should do" multiline />
+      <TextField
+        form={form}
+        name="body"
+        label="Message"
+        placeholder="When, where, and what residents should do"
+        multiline
+      />
       <SwitchField
         form={form}
         name="urgent"

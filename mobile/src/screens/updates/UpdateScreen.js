@@ -47,7 +47,11 @@ export function UpdateScreen({ navigation, route }) {
           onRefresh={query.refetch}
           footer={
             canManage && (
-              <Button label="Edit update" icon="pencil-outline" onPress={() => navigation.navigate('UpdateForm', { update })} />
+              <Button
+                label="Edit update"
+                icon="pencil-outline"
+                onPress={() => navigation.navigate('UpdateForm', { update })}
+              />
             )
           }
         >

@@ -1,4 +1,5 @@
 import { isManager } from '@fanlight/contracts/roles';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/lists/PagedList';
@@ -9,7 +10,6 @@ import { MegaphoneArtwork } from '../../features/updates/UpdateArtwork';
 import { UpdatePanel } from '../../features/updates/UpdatePanel';
 import { useCachedList } from '../../hooks/useCachedQuery';
 import { spacing } from '../../styles/tokens';
-import { StyleSheet } from 'react-native';
 
 function renderUpdate(update) {
   return <UpdatePanel update={update} />;

@@ -1,0 +1,84 @@
+import { hasStaffAccess } from '@fanlight/contracts/roles';
+import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
+import { getUserRoom, STAFF_ROOM } from '../../realtime/rooms.js';
+import { notifyRoles, notifyUsers } from '../notifications/notificationService.js';
+
+const STAFF_ROLES = ['staff', 'manager'];
+
+const PHRASES_BY_STATUS = {
+  in_progress: 'is in progress',
+  on_hold: 'is on hold',
+  completed: 'is completed',
+  cancelled: 'was cancelled',
+};
+
+function buildContent({ request, actor, title, body = request.description }) {
+  return {
+    category: 'requests',
+    title,
+    body,
+    targetType: 'request',
+    targetId: request.id,
+    actorId: actor.id,
+  };
+}
+
+/** An assignee who has since become a resident may no longer see the request. */
+function hasStaffAssignee(request) {
+  return request.assignee !== null && hasStaffAccess(request.assignee);
+}
+
+function listParticipantIds(request) {
+  return hasStaffAssignee(request) ? [request.residentId, request.assigneeId] : [request.residentId];
+}
+
+function emitStatus({ realtime }, transaction, { id, number, status, residentId }) {
+  transaction.afterCommit(() =>
+    realtime.emitToRooms([getUserRoom(residentId), STAFF_ROOM], SOCKET_EVENTS.requestStatus, {
+      id,
+      number,
+      status,
+    }),
+  );
+}
+
+export async function announceNewRequest(context, transaction, { request, actor }) {
+  emitStatus(context, transaction, request);
+  if (request.residentId !== actor.id) {
+    const title = `${actor.name} filed request #${request.number} for you`;
+    await notifyUsers(context, transaction, [request.residentId], buildContent({ request, actor, title }));
+  }
+  if (request.priority === 'urgent') {
+    const title = request.unitLabel ? `Urgent request in unit ${request.unitLabel}` : 'Urgent request';
+    await notifyRoles(context, transaction, STAFF_ROLES, buildContent({ request, actor, title }));
+  }
+}
+
+export function announceStatusChange(context, transaction, { request, actor }) {
+  emitStatus(context, transaction, request);
+  const title = `Request #${request.number} ${PHRASES_BY_STATUS[request.status]}`;
+  return notifyUsers(
+    context,
+    transaction,
+    listParticipantIds(request),
+    buildContent({ request, actor, title }),
+  );
+}
+
+export async function announceAssignment(context, transaction, { request, actor }) {
+  emitStatus(context, transaction, request);
+  if (request.assigneeId) {
+    const title = `Request #${request.number} was assigned to you`;
+    await notifyUsers(context, transaction, [request.assigneeId], buildContent({ request, actor, title }));
+  }
+}
+
+export function announceComment(context, transaction, { request, actor, text }) {
+  const title = `${actor.name} commented on request #${request.number}`;
+  const content = buildContent({ request, actor, title, body: text });
+  // With no assignee, the resident's comment would otherwise reach no one.
+  if (actor.id === request.residentId && !hasStaffAssignee(request)) {
+    return notifyRoles(context, transaction, STAFF_ROLES, content);
+  }
+  return notifyUsers(context, transaction, listParticipantIds(request), content);
+}

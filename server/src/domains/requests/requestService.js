@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { isClosedStatus } from '@fanlight/contracts/requests';
+import { hasStaffAccess } from '@fanlight/contracts/roles';
+import { mapPage } from '../../db/pagination.js';
+import { runInTransaction } from '../../db/transaction.js';
+import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from '../../errors.js';
+import { lockActiveUser } from '../sessions/sessionService.js';
+import { attachUploads } from '../uploads/uploadService.js';
+import * as activityQueries from './requestActivityQueries.js';
+import { announceComment, announceNewRequest } from './requestNotifications.js';
+import * as requestQueries from './requestQueries.js';
+import { serializeComment, serializeRequest } from './requestSerializers.js';
+
+export function assertRequestVisible(request, user) {
+  if (!request || (request.residentId !== user.id && !hasStaffAccess(user))) {
+    throw new NotFoundError('This request is no longer available.');
+  }
+}
+
+/** Returns the API's record for the row `request`, with its history and comments. */
+export async function loadRequestDetails(context, database, request) {
+  const history = await activityQueries.listHistoryEntries(database, request.id);
+  const comments = await activityQueries.listComments(database, request.id);
+  return {
+    ...serializeRequest(context, request),
+    history,
+    comments: comments.map((comment) => serializeComment(context, comment)),
+  };
+}
+
+async function loadRequestPage(context, user, { status, assigneeId, ...page }) {
+  const { pool } = context;
+  const serializeRow = (request) => serializeRequest(context, request);
+  if (!hasStaffAccess(user)) {
+    return mapPage(
+      await requestQueries.listResidentRequests(pool, { residentId: user.id, status, page }),
+      serializeRow,
+    );
+  }
+  const listRows = isClosedStatus(status)
+    ? requestQueries.listClosedRequests
+    : requestQueries.listQueuedRequests;
+  return mapPage(await listRows(pool, { status, assigneeId, page }), serializeRow);
+}
+
+/** A resident gets their own requests. Staff get the building's queue, with `counts` for its filters. */
+export async function listRequests(context, user, query) {
+  if (!hasStaffAccess(user)) {
+    return loadRequestPage(context, user, query);
+  }
+  const [page, counts] = await Promise.all([
+    loadRequestPage(context, user, query),
+    requestQueries.countQueuedRequests(context.pool, user.id),
+  ]);
+  return { ...page, counts };
+}
+
+/** Returns a resident's newest open requests or, for staff, the head of the queue. */
+export async function listOpenRequests(context, user, limit) {
+  const { items } = await loadRequestPage(context, user, { limit });
+  return items.filter((request) => !isClosedStatus(request.status));
+}
+
+export function getRequestQueueSummary({ pool }) {
+  return requestQueries.summarizeQueue(pool);
+}
+
+export async function getRequest(context, user, requestId) {
+  const request = await requestQueries.findRequestById(context.pool, requestId);
+  assertRequestVisible(request, user);
+  return loadRequestDetails(context, context.pool, request);
+}
+
+/** Locks the user whom a new request is for, and returns their `{ id, unitId }`. */
+async function lockResident(transaction, user, residentId) {
+  if (residentId === null || residentId === user.id) {
+    return lockActiveUser(transaction, user.id);
+  }
+  if (!hasStaffAccess(user)) {
+    throw new ForbiddenError();
+  }
+  const resident = await requestQueries.findActiveUserForShare(transaction, residentId);
+  if (!resident) {
+    throw new ValidationError({ residentId: 'Choose a current resident.' });
+  }
+  return resident;
+}
+
+/** A replay of `input.id` by the same user returns the stored request and changes nothing. */
+export function createRequest(context, user, input) {
+  const id = input.id ?? randomUUID();
+  return runInTransaction(context.pool, async (transaction) => {
+    const resident = await lockResident(transaction, user, input.residentId);
+    const isInserted = await requestQueries.insertRequest(transaction, {
+      ...input,
+      id,
+      residentId: resident.id,
+      unitId: resident.unitId,
+      createdBy: user.id,
+      createdAt: context.clock.now(),
+    });
+    const request = await requestQueries.findRequestById(transaction, id);
+    if (request.createdBy !== user.id) {
+      throw new ConflictError('request_id_in_use', 'We could not send this request. Please write it again.');
+    }
+    assertRequestVisible(request, user);
+    if (isInserted) {
+      await attachUploads(transaction, {
+        ownerId: user.id,
+        fieldName: 'photoIds',
+        uploadIds: input.photoIds,
+      });
+      await announceNewRequest(context, transaction, { request, actor: user });
+    }
+    return loadRequestDetails(context, transaction, request);
+  });
+}
+
+export function addRequestComment(context, user, requestId, { text }) {
+  return runInTransaction(context.pool, async (transaction) => {
+    await lockActiveUser(transaction, user.id);
+    const request = await requestQueries.findRequestById(transaction, requestId);
+    assertRequestVisible(request, user);
+    const comment = await activityQueries.insertComment(transaction, {
+      requestId,
+      authorId: user.id,
+      text,
+      now: context.clock.now(),
+    });
+    await announceComment(context, transaction, { request, actor: user, text });
+    return serializeComment(context, comment);
+  });
+}

@@ -1,4 +1,4 @@
-import { queryRow } from '../../db/query.js';
+import { executeStatement, queryRow } from '../../db/query.js';
 
 export function findProfile(database, userId) {
   return queryRow(
@@ -17,5 +17,29 @@ export function findProfile(database, userId) {
      LEFT JOIN units ON units.id = users.unit_id
      WHERE users.id = $1`,
     [userId],
+  );
+}
+
+export function findActiveProfileForUpdate(transaction, userId) {
+  return queryRow(
+    transaction,
+    `SELECT id, name, phone, avatar_id, is_unit_visible, muted_categories
+     FROM users
+     WHERE id = $1 AND status = 'active'
+     FOR NO KEY UPDATE`,
+    [userId],
+  );
+}
+
+export function updateProfileDetails(
+  database,
+  { id, name, phone, avatarId, isUnitVisible, mutedCategories },
+) {
+  return executeStatement(
+    database,
+    `UPDATE users
+     SET name = $2, phone = $3, avatar_id = $4, is_unit_visible = $5, muted_categories = $6
+     WHERE id = $1`,
+    [id, name, phone, avatarId, isUnitVisible, mutedCategories],
   );
 }

@@ -18,7 +18,8 @@ const DISCARD_CONFIRMATION = {
   isDestructive: true,
 };
 
-function useDiscardConfirmation(form) {
+/** Asks before the screen of an edited, unsaved `form` is left. */
+export function useDiscardConfirmation(form) {
   const navigation = useNavigation();
   const { confirmAction } = useSheets();
   usePreventRemove(form.formState.isDirty, async ({ data }) => {

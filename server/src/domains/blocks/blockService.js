@@ -1,0 +1,36 @@
+import { mapPage } from '../../db/pagination.js';
+import { runInTransaction } from '../../db/transaction.js';
+import { NotFoundError, ValidationError } from '../../errors.js';
+import { recountUnreadGroupMessages } from '../conversations/groupService.js';
+import { serializeUserSummary } from '../profiles/userSummary.js';
+import * as blockQueries from './blockQueries.js';
+
+export async function listBlocks(context, user, page) {
+  const blockPage = await blockQueries.listBlocks(context.pool, { blockerId: user.id, page });
+  return mapPage(blockPage, (block) => ({ ...block, person: serializeUserSummary(context, block.person) }));
+}
+
+export function createBlock({ pool, clock }, user, blockedId) {
+  if (blockedId === user.id) {
+    throw new ValidationError({ userId: 'You cannot block yourself.' });
+  }
+  return runInTransaction(pool, async (transaction) => {
+    const block = await blockQueries.upsertBlock(transaction, {
+      blockerId: user.id,
+      blockedId,
+      now: clock.now(),
+    });
+    if (!block) {
+      throw new NotFoundError('This person is no longer available.');
+    }
+    await recountUnreadGroupMessages(transaction, user.id);
+    return block;
+  });
+}
+
+export function deleteBlock({ pool }, user, blockedId) {
+  return runInTransaction(pool, async (transaction) => {
+    await blockQueries.deleteBlock(transaction, { blockerId: user.id, blockedId });
+    await recountUnreadGroupMessages(transaction, user.id);
+  });
+}

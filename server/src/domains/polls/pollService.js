@@ -1,0 +1,100 @@
+import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
+import { isAfter } from 'date-fns';
+import { mapPage } from '../../db/pagination.js';
+import { runInTransaction } from '../../db/transaction.js';
+import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
+import { BUILDING_ROOM } from '../../realtime/rooms.js';
+import { notifyBuilding } from '../notifications/notificationService.js';
+import * as pollQueries from './pollQueries.js';
+
+const POLL_NOT_FOUND_MESSAGE = 'This poll is no longer available.';
+
+function serializePoll({ clock }, user, poll) {
+  const isClosed = !isAfter(poll.closesAt, clock.now());
+  const areCountsVisible = poll.hasVoted || isClosed;
+  return {
+    ...poll,
+    isClosed,
+    options: poll.options.map((option) => ({ ...option, votes: areCountsVisible ? option.votes : null })),
+    totalVotes: areCountsVisible ? poll.options.reduce((sum, option) => sum + option.votes, 0) : null,
+    // Other voters are withheld: a new id beside a changed count would reveal that voter's choice.
+    voterIds: poll.hasVoted ? [user.id] : [],
+  };
+}
+
+function buildVotesEvent({ id, options, totalVotes, closesAt, isClosed }) {
+  return { pollId: id, options, totalVotes, closesAt, isClosed };
+}
+
+function assertVoteAllowed(poll, optionId) {
+  if (poll.hasVoted) {
+    throw new ConflictError('already_voted', 'You have already voted in this poll.');
+  }
+  if (poll.isClosed) {
+    throw new ConflictError('poll_closed', 'Voting has closed.');
+  }
+  if (!poll.options.some((option) => option.id === optionId)) {
+    throw new ValidationError({ optionId: 'Choose one of the options.' });
+  }
+}
+
+export async function listPolls(context, user, page) {
+  const pollPage = await pollQueries.listPolls(context.pool, { userId: user.id, page });
+  return mapPage(pollPage, (poll) => serializePoll(context, user, poll));
+}
+
+export async function getPoll(context, user, pollId, database = context.pool) {
+  const poll = await pollQueries.findPollById(database, { pollId, userId: user.id });
+  if (!poll) {
+    throw new NotFoundError(POLL_NOT_FOUND_MESSAGE);
+  }
+  return serializePoll(context, user, poll);
+}
+
+export function createPoll(context, user, input) {
+  const now = context.clock.now();
+  if (!isAfter(input.closesAt, now)) {
+    throw new ValidationError({ closesAt: 'That time has already passed.' });
+  }
+  return runInTransaction(context.pool, async (transaction) => {
+    const { id } = await pollQueries.insertPoll(transaction, { ...input, now });
+    await notifyBuilding(context, transaction, {
+      category: 'community',
+      title: 'New poll',
+      body: input.question,
+      targetType: 'poll',
+      targetId: id,
+      actorId: user.id,
+    });
+    return getPoll(context, user, id, transaction);
+  });
+}
+
+export function castVote(context, user, pollId, { optionId }) {
+  return runInTransaction(context.pool, async (transaction) => {
+    await pollQueries.lockPoll(transaction, pollId);
+    assertVoteAllowed(await getPoll(context, user, pollId, transaction), optionId);
+    await pollQueries.insertVote(transaction, { pollId, userId: user.id, optionId });
+
+    const poll = await getPoll(context, user, pollId, transaction);
+    const voterIds = await pollQueries.listVoterIds(transaction, pollId);
+    transaction.afterCommit(() =>
+      context.realtime.emitToUsers(voterIds, SOCKET_EVENTS.pollVotes, buildVotesEvent(poll)),
+    );
+    return poll;
+  });
+}
+
+export async function closePoll(context, user, pollId) {
+  await pollQueries.closePoll(context.pool, { pollId, now: context.clock.now() });
+  const poll = await getPoll(context, user, pollId);
+  context.realtime.emitToRooms([BUILDING_ROOM], SOCKET_EVENTS.pollVotes, buildVotesEvent(poll));
+  return poll;
+}
+
+export async function deletePoll({ pool }, pollId) {
+  const deletedCount = await pollQueries.deletePoll(pool, pollId);
+  if (deletedCount === 0) {
+    throw new NotFoundError(POLL_NOT_FOUND_MESSAGE);
+  }
+}

@@ -1,5 +1,65 @@
-export function startKeyCardSync() {
-  return () => {};
+import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
+import { captureException } from '@sentry/react-native';
+import { combineCleanups } from '../../utils/listeners';
+import { parseStoredJson } from '../../utils/storedJson';
+import { watchSelector } from '../../utils/watchSelector';
+import { selectCurrentUser } from '../session/sessionSlice';
+import { keyCardApi } from './keyCardApi';
+import { resetKeyCard, restoreCredential, selectCredential, selectIsCardRevoked } from './keyCardSlice';
+
+export const CREDENTIAL_STORAGE_KEY = 'keyCard.credential';
+
+function getCurrentUserId(store) {
+  return selectCurrentUser(store.getState())?.id;
 }
 
-export async function clearKeyCardCredential() {}
+async function loadCredential({ store, deviceAdapters }) {
+  let storedValue = null;
+  try {
+    storedValue = parseStoredJson(await deviceAdapters.secureStore.getItem(CREDENTIAL_STORAGE_KEY));
+  } catch (error) {
+    captureException(error);
+  }
+  const isOwnCredential = storedValue !== null && storedValue.userId === getCurrentUserId(store);
+  store.dispatch(restoreCredential(isOwnCredential ? storedValue.credential : null));
+}
+
+function persistCredentialChanges({ store, deviceAdapters: { secureStore } }) {
+  return combineCleanups(
+    watchSelector(store, selectCredential, (credential) => {
+      if (credential) {
+        const text = JSON.stringify({ userId: getCurrentUserId(store), credential });
+        secureStore.setItem(CREDENTIAL_STORAGE_KEY, text).catch(captureException);
+      }
+    }),
+    watchSelector(store, selectIsCardRevoked, (isRevoked) => {
+      if (isRevoked) {
+        secureStore.deleteItem(CREDENTIAL_STORAGE_KEY).catch(captureException);
+      }
+    }),
+  );
+}
+
+/** Keeps the stored credential fresh, whichever screen is open. Returns the function that stops it. */
+export function startKeyCardSync(services) {
+  const { store, socketClient } = services;
+  const stopPersisting = persistCredentialChanges(services);
+  loadCredential(services);
+  // While it has a subscriber, the query is refetched on foreground and reconnection with every other.
+  const credentialQuery = store.dispatch(keyCardApi.endpoints.getCredential.initiate());
+
+  return combineCleanups(
+    stopPersisting,
+    credentialQuery.unsubscribe,
+    socketClient.subscribe(SOCKET_EVENTS.notificationNew, ({ targetType }) => {
+      if (targetType === 'keycard') {
+        store.dispatch(keyCardApi.util.invalidateTags(['KeyCard']));
+      }
+    }),
+  );
+}
+
+export async function clearKeyCardCredential({ store, deviceAdapters }) {
+  store.dispatch(resetKeyCard());
+  await deviceAdapters.secureStore.deleteItem(CREDENTIAL_STORAGE_KEY);
+}

@@ -1,1 +1,3 @@
-export const OFFBOARDING_ROUTES = [];
+import { DeleteAccountScreen } from '../../screens/offboarding/DeleteAccountScreen';
+
+export const OFFBOARDING_ROUTES = [{ name: 'DeleteAccount', component: DeleteAccountScreen }];

@@ -6,6 +6,7 @@ const DELIMITERS = [',', ';', '\t'];
 // In order of preference, as `normalizeHeading` returns them.
 const LABEL_HEADINGS = ['unit', 'label', 'unitlabel', 'unitnumber', 'unitno', 'apartment', 'apt'];
 const FLOOR_HEADINGS = ['floor', 'floornumber', 'floorno'];
+const TOTAL_LABEL_PATTERN = /^\s*(grand |sub)?totals?:?\s*$/i;
 const MAX_QUOTED_CELL_LENGTH = 20;
 const NOT_UTF8_MESSAGE =
   'This file is not UTF-8 text. In your spreadsheet, choose Save As, pick “CSV UTF-8” and import that file.';
@@ -57,9 +58,14 @@ function readTable(text) {
       rejectFile(`Row ${errors[0].row + 1} has a quotation mark that is not closed properly.`);
     }
     const header = rows[headerIndex].cells;
-    // A printed report repeats its header on every page.
-    const dataRows = rows.slice(headerIndex + 1).filter((row) => row.cells.join() !== header.join());
-    return { columns: findColumns(header), dataRows };
+    const columns = findColumns(header);
+    // A report can repeat its header on every page and end with a row of totals.
+    const dataRows = rows
+      .slice(headerIndex + 1)
+      .filter(
+        ({ cells }) => cells.join() !== header.join() && !TOTAL_LABEL_PATTERN.test(cells[columns.labelIndex]),
+      );
+    return { columns, dataRows };
   }
   return rejectFile('We could not find the headings. Add a row with “Unit” and “Floor” above your units.');
 }
@@ -67,6 +73,7 @@ function readTable(text) {
 /** Removes a spreadsheet's number formatting: `3.00`, `3,0`, `+3` and `3rd` become `3`, and `−1` becomes `-1`. */
 function normalizeFloor(cell) {
   return cell
+    .normalize('NFKC')
     .trim()
     .replace('\u2212', '-')
     .replace(/^\+?(-?\d+)(?:[.,]00?|st|nd|rd|th)?$/i, '$1');
@@ -128,6 +135,9 @@ export function parseUnitCsv(buffer) {
   // NUL is valid UTF-8, but occurs in no text file.
   if (text.includes('\0')) {
     rejectFile(NOT_UTF8_MESSAGE);
+  }
+  if (text.trim() === '') {
+    rejectFile('This file is empty.');
   }
   const table = readTable(text.replace(/\r\n?/g, '\n'));
   if (table.dataRows.length === 0) {

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { ItemRow } from '../../components/ItemRow';
+import { Panel } from '../../components/Panel';
+import { PressArea } from '../../components/PressArea';
+import { useBuilding } from '../../hooks/useAppContext';
+import { radii, spacing } from '../../styles/tokens';
+import { joinDetails } from '../../utils/textFormat';
+import { formatInZone } from '../../utils/timeFormat';
+import { DateTile } from './DateTile';
+import { PartyArtwork } from './EventArtwork';
+import {
+  formatAvailability,
+  formatRsvpCount,
+  getRsvpState,
+  isEventClosed,
+  RSVP_STATE_PILLS,
+} from './eventLabels';
+import { RsvpButton } from './RsvpButtons';
+
+/** `isFeatured` adds the illustration above the row. */
+export function EventCard({ event, isFeatured }) {
+  const navigation = useNavigation();
+  const { timeZone } = useBuilding();
+  const rsvpState = getRsvpState(event);
+  const isClosed = isEventClosed(event);
+  const startText = formatInZone(event.start, timeZone, 'EEE h:mm a').replace(':00', '');
+  const attendanceText = isClosed ? formatRsvpCount(event) : formatAvailability(event);
+  const openEvent = () => navigation.navigate('Event', { id: event.id });
+
+  return (
+    <Panel style={styles.card}>
+      {isFeatured && (
+        <PressArea aria-label={`Open ${event.title}`} onPress={openEvent} style={styles.artwork}>
+          <PartyArtwork />
+        </PressArea>
+      )}
+      <ItemRow
+        isExpanded
+        leading={<DateTile date={event.start} tone={isClosed ? 'neutral' : 'primary'} />}
+        title={event.title}
+        subtitle={`${joinDetails(startText, event.place)}\n${attendanceText}`}
+        status={RSVP_STATE_PILLS[rsvpState]}
+        action={
+          rsvpState === 'open' && <RsvpButton key={event.id} event={event} variant="tinted" isCompact />
+        }
+        onPress={openEvent}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0 },
+  artwork: {
+    aspectRatio: 2.4,
+    marginHorizontal: -spacing.lg,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,46 @@
+import { hasEventEnded, isEventFull } from '@fanlight/contracts/events';
+import { formatCount } from '../../utils/textFormat';
+
+/** By the result of `getRsvpState`. The states `open` and `ended` have no pill. */
+export const RSVP_STATE_PILLS = {
+  cancelled: { label: 'Cancelled', tone: 'danger' },
+  attending: { label: 'Going', tone: 'success', icon: 'check' },
+  full: { label: 'Event full', tone: 'neutral' },
+};
+
+/** Returns `cancelled`, `ended`, `attending`, `full` or `open`, for the current user. */
+export function getRsvpState(event, now = new Date()) {
+  if (event.cancelledAt) {
+    return 'cancelled';
+  }
+  if (hasEventEnded(event, now)) {
+    return 'ended';
+  }
+  if (event.isAttending) {
+    return 'attending';
+  }
+  return isEventFull(event) ? 'full' : 'open';
+}
+
+export function isEventClosed(event) {
+  return ['cancelled', 'ended'].includes(getRsvpState(event));
+}
+
+/** `6 spots left`, `No spots left` or `Open to everyone` */
+export function formatAvailability(event) {
+  if (event.capacity === null) {
+    return 'Open to everyone';
+  }
+  return isEventFull(event)
+    ? 'No spots left'
+    : `${formatCount(event.capacity - event.rsvpCount, 'spot')} left`;
+}
+
+export function formatRsvpCount(event) {
+  if (isEventClosed(event)) {
+    return `${formatCount(event.rsvpCount, 'person', 'people')} signed up`;
+  }
+  return event.rsvpCount === 0
+    ? 'No one has replied yet'
+    : `${formatCount(event.rsvpCount, 'person', 'people')} going`;
+}

@@ -1,0 +1,77 @@
+import { isManager } from '@fanlight/contracts/roles';
+import { AppText } from '../../components/AppText';
+import { HeroScreen } from '../../components/layout/HeroScreen';
+import { QueryScreen } from '../../components/layout/QueryScreen';
+import { Notice } from '../../components/Notice';
+import { SectionHeading } from '../../components/SectionHeading';
+import { TextButton } from '../../components/TextButton';
+import { eventApi, useCancelEventMutation } from '../../features/events/eventApi';
+import { PartyArtwork } from '../../features/events/EventArtwork';
+import { EventDetails } from '../../features/events/EventDetails';
+import { getRsvpState, isEventClosed } from '../../features/events/eventLabels';
+import { RsvpFooter } from '../../features/events/RsvpFooter';
+import { useCurrentUser } from '../../features/session/sessionSlice';
+import { useAction } from '../../hooks/useAction';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+
+const NOTICES_BY_RSVP_STATE = {
+  attending: { tone: 'success', message: 'You’re on the list. We will tell you if plans change.' },
+  cancelled: { tone: 'danger', icon: 'calendar-remove-outline', message: 'This event was cancelled.' },
+  ended: { tone: 'neutral', icon: 'calendar-check-outline', message: 'This event has ended.' },
+};
+
+function CancelEventButton({ event }) {
+  const [cancelEvent] = useCancelEventMutation();
+  const [runCancellation, isCancelling] = useAction(() => cancelEvent(event.id).unwrap(), {
+    successMessage: 'Event cancelled',
+    confirmation: {
+      title: 'Cancel this event?',
+      message: 'We will tell everyone who is going. This cannot be undone.',
+      confirmLabel: 'Yes, cancel it',
+      cancelLabel: 'Keep event',
+      isDestructive: true,
+    },
+  });
+  return <TextButton label="Cancel event" tone="danger" disabled={isCancelling} onPress={runCancellation} />;
+}
+
+function EventContent({ event, navigation, onRefresh }) {
+  const canManage = isManager(useCurrentUser());
+  const isClosed = isEventClosed(event);
+  const isEditable = canManage && !isClosed;
+  const notice = NOTICES_BY_RSVP_STATE[getRsvpState(event)];
+  const openForm = () => navigation.navigate('EventForm', { event });
+  const openAttendees = () => navigation.navigate('EventAttendees', { id: event.id });
+
+  return (
+    <HeroScreen
+      title={event.title}
+      hero={<PartyArtwork />}
+      headerAction={isEditable && { icon: 'pencil-outline', label: 'Edit event', onPress: openForm }}
+      footer={!isClosed && <RsvpFooter event={event} />}
+      onRefresh={onRefresh}
+    >
+      <AppText role="heading" variant="display">
+        {event.title}
+      </AppText>
+      {notice && <Notice {...notice} />}
+      <EventDetails event={event} onOpenAttendees={canManage ? openAttendees : undefined} />
+      {event.description !== null && (
+        <>
+          <SectionHeading title="About" />
+          <AppText selectable>{event.description}</AppText>
+        </>
+      )}
+      {isEditable && <CancelEventButton event={event} />}
+    </HeroScreen>
+  );
+}
+
+export function EventScreen({ navigation, route }) {
+  const query = useCachedQuery(eventApi.endpoints.getEvent, route.params.id);
+  return (
+    <QueryScreen title="Event" query={query}>
+      {(event) => <EventContent event={event} navigation={navigation} onRefresh={query.refetch} />}
+    </QueryScreen>
+  );
+}

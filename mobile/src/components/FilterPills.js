@@ -4,8 +4,13 @@ import { joinDetails } from '../utils/textFormat';
 import { AppText } from './AppText';
 import { PressArea } from './PressArea';
 
-/** `options` is `[{ value, label, count? }]`. It scrolls to the screen's edges from inside the screen margin. */
-export function FilterPills({ options, value, onChange }) {
+/**
+ * `options` is `[{ value, label, count? }]`. It scrolls to the screen's edges from inside the screen margin.
+ * `isOutlined` is for a second row of pills, below a tab's sections.
+ */
+export function FilterPills({ options, value, isOutlined = false, onChange }) {
+  const selectedStyle = isOutlined ? styles.selectedOutlinedPill : styles.selectedPill;
+  const selectedColor = isOutlined ? colors.primary : colors.inverseText;
   return (
     <ScrollView
       horizontal
@@ -25,8 +30,8 @@ export function FilterPills({ options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}
           >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <AppText variant="control" color={isSelected ? colors.inverseText : colors.text}>
+            <View style={[styles.pill, isOutlined && styles.outlinedPill, isSelected && selectedStyle]}>
+              <AppText variant="control" color={isSelected ? selectedColor : colors.text}>
                 {joinDetails(option.label, option.count)}
               </AppText>
             </View>
@@ -48,4 +53,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.neutralFill,
   },
   selectedPill: { backgroundColor: colors.darkSurface },
+  outlinedPill: {
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedOutlinedPill: { borderColor: colors.brand, backgroundColor: colors.primaryTint },
 });

@@ -1,4 +1,3 @@
-import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
 import { captureException } from '@sentry/react-native';
 import { combineCleanups } from '../../utils/listeners';
 import { parseStoredJson } from '../../utils/storedJson';
@@ -42,21 +41,11 @@ function persistCredentialChanges({ store, deviceAdapters: { secureStore } }) {
 
 /** Keeps the stored credential fresh, whichever screen is open. Returns the function that stops it. */
 export function startKeyCardSync(services) {
-  const { store, socketClient } = services;
   const stopPersisting = persistCredentialChanges(services);
   loadCredential(services);
-  // While it has a subscriber, the query is refetched on foreground and reconnection with every other.
-  const credentialQuery = store.dispatch(keyCardApi.endpoints.getCredential.initiate());
-
-  return combineCleanups(
-    stopPersisting,
-    credentialQuery.unsubscribe,
-    socketClient.subscribe(SOCKET_EVENTS.notificationNew, ({ targetType }) => {
-      if (targetType === 'keycard') {
-        store.dispatch(keyCardApi.util.invalidateTags(['KeyCard']));
-      }
-    }),
-  );
+  // With a subscriber, the query is refetched on foreground, on reconnection and on a `keycard` notification.
+  const credentialQuery = services.store.dispatch(keyCardApi.endpoints.getCredential.initiate());
+  return combineCleanups(stopPersisting, credentialQuery.unsubscribe);
 }
 
 export async function clearKeyCardCredential({ store, deviceAdapters }) {

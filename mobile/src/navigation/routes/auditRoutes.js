@@ -1,1 +1,4 @@
-export const AUDIT_ROUTES = [];
+import { isManager } from '@fanlight/contracts/roles';
+import { AuditLogScreen } from '../../screens/audit/AuditLogScreen';
+
+export const AUDIT_ROUTES = [{ name: 'AuditLog', component: AuditLogScreen, isAllowed: isManager }];

@@ -25,13 +25,13 @@ const EFFECTS_BY_STATUS = {
     {
       icon: 'eraser',
       title: 'Your details are erased',
-      subtitle: 'Your name, email, phone number, photos and notifications.',
+      subtitle: 'Your name, email, phone number, photos, posts and comments.',
     },
     {
       icon: 'forum-outline',
       tone: 'neutral',
-      title: 'What you wrote stays',
-      subtitle: 'Messages, comments and building records show “Former resident”.',
+      title: 'Messages and requests stay',
+      subtitle: 'They show “Former resident” instead of your name.',
     },
   ],
   pending: [

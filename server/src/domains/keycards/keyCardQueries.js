@@ -12,7 +12,7 @@ const CARD_STATE = `
 const SELECT_CARDS = `
   SELECT key_cards.id, key_cards.user_id, ${CARD_STATE} AS state,
          key_cards.issued_at, key_cards.expires_at, key_cards.revoked_at,
-         user_summaries.summary AS holder, users.name AS holder_name, users.status AS holder_status,
+         user_summaries.summary AS holder, users.name_sort_key, users.status AS holder_status,
          units.label AS unit_label
   FROM key_cards
   JOIN users ON users.id = key_cards.user_id
@@ -30,11 +30,11 @@ export function listCurrentKeyCards(database, { now, state, search, page }) {
      WHERE key_cards.is_current AND users.deleted_at IS NULL
        AND ($2 = 'all' OR ${CARD_STATE} = $2)
        AND (contains_search_text(users.name, $3) OR contains_search_text(units.label, $3))
-       AND (users.name, users.id) > ($4, $5)
-     ORDER BY users.name, users.id
+       AND (users.name_sort_key, users.id) > ($4, $5)
+     ORDER BY users.name_sort_key, users.id
      LIMIT $6`,
     [now, state, search],
-    { keyset: { holderName: TEXT_ASCENDING, userId: ID_TIEBREAK }, page },
+    { keyset: { nameSortKey: TEXT_ASCENDING, userId: ID_TIEBREAK }, page },
   );
 }
 

@@ -27,7 +27,7 @@ const REISSUE = {
   body: 'It is ready to use. Your previous card no longer opens doors.',
 };
 
-function serializeKeyCard(context, { holder, holderName, unitLabel, ...card }) {
+function serializeKeyCard(context, { holder, nameSortKey, unitLabel, ...card }) {
   return { ...card, holder: serializeCardHolder(context, holder, unitLabel) };
 }
 

@@ -1,1 +1,4 @@
-export const MODERATION_ROUTES = [];
+import { isManager } from '@fanlight/contracts/roles';
+import { ReviewQueueScreen } from '../../screens/moderation/ReviewQueueScreen';
+
+export const MODERATION_ROUTES = [{ name: 'Reports', component: ReviewQueueScreen, isAllowed: isManager }];

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useAction } from '../../hooks/useAction';
+import { spacing } from '../../styles/tokens';
+import { useStartConversationMutation } from '../conversations/conversationApi';
+import { useCurrentUser } from '../session/sessionSlice';
+import { useMarkListingSoldMutation, useRelistListingMutation } from './listingApi';
+import { CONDITION_LABELS } from './listingLabels';
+import { ListingPrice } from './ListingPrice';
+
+function MessageSellerButton({ listing }) {
+  const navigation = useNavigation();
+  const [startConversation] = useStartConversationMutation();
+  const [openThread, isOpening] = useAction(async () => {
+    const { id } = await startConversation({ listingId: listing.id }).unwrap();
+    navigation.navigate('Thread', { id });
+  });
+  return <Button label="Message seller" icon="message-outline" isBusy={isOpening} onPress={openThread} />;
+}
+
+function MarkSoldButton({ listing }) {
+  const [markListingSold] = useMarkListingSoldMutation();
+  const [confirmSale, isSaving] = useAction(() => markListingSold(listing.id).unwrap(), {
+    successMessage: 'Marked as sold',
+    confirmation: {
+      title: 'Mark this as sold?',
+      message: 'It will leave the marketplace, and neighbors can no longer message you about it.',
+      confirmLabel: 'Yes, it is sold',
+    },
+  });
+  return <Button label="Mark as sold" icon="check" isBusy={isSaving} onPress={confirmSale} />;
+}
+
+function RelistButton({ listing }) {
+  const [relistListing] = useRelistListingMutation();
+  const [relistItem, isSaving] = useAction(() => relistListing(listing.id).unwrap(), {
+    successMessage: 'Back in the marketplace',
+  });
+  return <Button label="List again" icon="refresh" variant="tinted" isBusy={isSaving} onPress={relistItem} />;
+}
+
+function MainAction({ listing }) {
+  const user = useCurrentUser();
+  const isSold = listing.status === 'sold';
+  if (listing.sellerId === user.id) {
+    return isSold ? <RelistButton listing={listing} /> : <MarkSoldButton listing={listing} />;
+  }
+  if (isSold) {
+    return <Notice tone="neutral" icon="tag-check-outline" message="This item has been sold." />;
+  }
+  if (listing.hidden) {
+    return <Notice tone="neutral" icon="message-off-outline" message="Messages are paused." />;
+  }
+  return <MessageSellerButton listing={listing} />;
+}
+
+export function ListingFooter({ listing }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.price}>
+        <ListingPrice listing={listing} variant="title" />
+        <Caption>{CONDITION_LABELS[listing.condition]}</Caption>
+      </View>
+      <View style={styles.action}>
+        <MainAction listing={listing} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  price: { minWidth: '28%' },
+  action: { flex: 1 },
+});

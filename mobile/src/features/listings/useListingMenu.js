@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAction } from '../../hooks/useAction';
+import { useBlockItem, useContentMenu, useModerationItem } from '../moderation/contentMenu';
+import { useCurrentUser } from '../session/sessionSlice';
+import { useDeleteListingMutation } from './listingApi';
+
+const DELETE_CONFIRMATION = {
+  title: 'Delete this listing?',
+  message: 'You can still read your conversations about it. This cannot be undone.',
+  confirmLabel: 'Delete',
+  cancelLabel: 'Keep listing',
+  isDestructive: true,
+};
+
+function useSellerItems(listing) {
+  const navigation = useNavigation();
+  const [deleteListing] = useDeleteListingMutation();
+  const [confirmDeletion] = useAction(
+    async () => {
+      await deleteListing(listing.id).unwrap();
+      navigation.goBack();
+    },
+    { confirmation: DELETE_CONFIRMATION, successMessage: 'Listing deleted' },
+  );
+  const openForm = () => navigation.navigate('ListingForm', { listing });
+
+  return [
+    { label: 'Edit listing', icon: 'pencil-outline', onSelect: openForm },
+    { label: 'Delete listing', icon: 'trash-can-outline', tone: 'danger', onSelect: confirmDeletion },
+  ];
+}
+
+/** Returns `openMenu`. */
+export function useListingMenu(listing) {
+  const user = useCurrentUser();
+  const sellerItems = useSellerItems(listing);
+  const moderationItem = useModerationItem({ ...listing, targetType: 'listing', author: listing.seller });
+  const blockItem = useBlockItem(listing.seller);
+  return useContentMenu(
+    'Listing options',
+    listing.sellerId === user.id ? sellerItems : [moderationItem, blockItem],
+  );
+}

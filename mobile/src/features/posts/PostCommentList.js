@@ -1,0 +1,44 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ItemRow } from '../../components/ItemRow';
+import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
+import { TextButton } from '../../components/TextButton';
+import { colors, spacing } from '../../styles/tokens';
+import { PostComment } from './PostComment';
+
+/** `list` pages from the newest comment back, and is shown in reading order. */
+export function PostCommentList({ list }) {
+  if (!list.items && list.error) {
+    return (
+      <Notice
+        tone="danger"
+        message="We could not load the comments."
+        action={{ label: 'Try again', onPress: list.refetch }}
+      />
+    );
+  }
+  if (!list.items) {
+    return <ActivityIndicator aria-label="Loading comments" color={colors.brand} style={styles.spinner} />;
+  }
+  if (list.items.length === 0) {
+    return (
+      <RowGroup>
+        <ItemRow icon="comment-outline" title="No comments yet" subtitle="Start the conversation below." />
+      </RowGroup>
+    );
+  }
+  return (
+    <RowGroup>
+      {list.hasNextPage && (
+        <TextButton label="Show earlier comments" disabled={list.isFetching} onPress={list.fetchNextPage} />
+      )}
+      {[...list.items].reverse().map((comment) => (
+        <PostComment key={comment.id} comment={comment} />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: spacing.xl },
+});

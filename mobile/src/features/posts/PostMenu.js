@@ -1,0 +1,42 @@
+import { useAction } from '../../hooks/useAction';
+import { useBlockItem, useModerationItem } from '../moderation/contentMenu';
+import { useCurrentUser } from '../session/sessionSlice';
+import { MenuButton } from './MenuButton';
+import { useDeletePostMutation } from './postApi';
+import { useMessageItem } from './useMessageItem';
+
+const DELETE_CONFIRMATION = {
+  title: 'Delete this post?',
+  message: 'Its likes and comments will be deleted too.',
+  confirmLabel: 'Delete',
+  cancelLabel: 'Keep post',
+  isDestructive: true,
+};
+
+function useDeleteItem(post, onDeleted) {
+  const [deletePost] = useDeletePostMutation();
+  const [confirmDeletion] = useAction(
+    async () => {
+      await deletePost(post.id).unwrap();
+      onDeleted?.();
+    },
+    { confirmation: DELETE_CONFIRMATION, successMessage: 'Post deleted' },
+  );
+  return { label: 'Delete post', icon: 'trash-can-outline', tone: 'danger', onSelect: confirmDeletion };
+}
+
+export function PostMenu({ post, onDeleted }) {
+  const user = useCurrentUser();
+  const deleteItem = useDeleteItem(post, onDeleted);
+  const messageItem = useMessageItem(post.author);
+  const moderationItem = useModerationItem({ ...post, targetType: 'post' });
+  const blockItem = useBlockItem(post.author);
+
+  return (
+    <MenuButton
+      label={`Options for the post by ${post.author.name}`}
+      title="Post options"
+      items={post.authorId === user.id ? [deleteItem] : [messageItem, moderationItem, blockItem]}
+    />
+  );
+}

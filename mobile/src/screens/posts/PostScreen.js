@@ -1,0 +1,63 @@
+import { MAX_POST_COMMENT_LENGTH } from '@fanlight/contracts/posts';
+import { useRef } from 'react';
+import { useDispatch } from 'react-redux';
+import { Composer } from '../../components/Composer';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { SectionHeading } from '../../components/SectionHeading';
+import { QueryContent } from '../../components/states/QueryContent';
+import { patchCommentCount, postApi, useCreatePostCommentMutation } from '../../features/posts/postApi';
+import { PostCommentList } from '../../features/posts/PostCommentList';
+import { PostPanel } from '../../features/posts/PostPanel';
+import { useCachedList, useCachedQuery } from '../../hooks/useCachedQuery';
+import { joinDetails } from '../../utils/textFormat';
+
+export function PostScreen({ navigation, route }) {
+  const postId = route.params.id;
+  const dispatch = useDispatch();
+  const postQuery = useCachedQuery(postApi.endpoints.getPost, postId);
+  const commentList = useCachedList(postApi.endpoints.listPostComments, postId);
+  const [createComment] = useCreatePostCommentMutation();
+  const scrollViewRef = useRef(null);
+  const isScrollPendingRef = useRef(false);
+
+  async function sendComment(text) {
+    await createComment({ postId, text }).unwrap();
+    dispatch(patchCommentCount(postId, 1));
+    // The comment is laid out only after the list has refetched.
+    isScrollPendingRef.current = true;
+  }
+
+  function scrollToSentComment() {
+    if (isScrollPendingRef.current) {
+      isScrollPendingRef.current = false;
+      scrollViewRef.current.scrollToEnd();
+    }
+  }
+
+  return (
+    <Screen
+      title="Post"
+      offlineHint="Reconnect to like or comment"
+      footer={
+        postQuery.data && (
+          <Composer placeholder="Add a comment" maxLength={MAX_POST_COMMENT_LENGTH} onSend={sendComment} />
+        )
+      }
+    >
+      <QueryContent query={postQuery}>
+        {(post) => (
+          <ScrollContent
+            ref={scrollViewRef}
+            onRefresh={() => Promise.all([postQuery.refetch(), commentList.refetch()])}
+            onContentSizeChange={scrollToSentComment}
+          >
+            <PostPanel post={post} onDeleted={navigation.goBack} />
+            <SectionHeading title={joinDetails('Comments', post.commentCount)} />
+            <PostCommentList list={commentList} />
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

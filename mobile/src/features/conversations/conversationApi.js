@@ -8,12 +8,13 @@ export const conversationApi = baseApi.injectEndpoints({
     listConversations: build.infiniteQuery(
       definePagedList('Conversation', () => ({ url: '/conversations' })),
     ),
-    listMessages: build.infiniteQuery(
-      definePagedList('Message', (id) => ({
+    listMessages: build.infiniteQuery({
+      ...definePagedList('Message', (id) => ({
         url: `/conversations/${id}/messages`,
         params: { limit: MESSAGE_PAGE_SIZE },
       })),
-    ),
+      providesTags: (_data, _error, id) => [{ type: 'Message', id }],
+    }),
     getConversation: build.query({
       query: (id) => ({ url: `/conversations/${id}` }),
       providesTags: ['Conversation'],
@@ -25,7 +26,7 @@ export const conversationApi = baseApi.injectEndpoints({
     markConversationRead: build.mutation({
       query: ({ id, ...data }) => ({ method: 'POST', url: `/conversations/${id}/read`, data }),
       // Reading takes the conversation's alert out of the inbox.
-      invalidatesTags: ['Notification', 'Home'],
+      invalidatesTags: (_data, error) => (error ? [] : ['Notification', 'Home']),
     }),
     renameGroup: build.mutation({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/conversations/${id}`, data }),
@@ -45,7 +46,6 @@ export const conversationApi = baseApi.injectEndpoints({
 export const {
   useAddGroupMembersMutation,
   useLeaveGroupMutation,
-  useMarkConversationReadMutation,
   useRenameGroupMutation,
   useStartConversationMutation,
 } = conversationApi;

@@ -1,0 +1,91 @@
+import { MAX_GROUP_SIZE } from '@fanlight/contracts/conversations';
+import { useNavigation } from '@react-navigation/native';
+import { ItemRow } from '../../components/ItemRow';
+import { RowGroup } from '../../components/RowGroup';
+import { SectionHeading } from '../../components/SectionHeading';
+import { useSheets } from '../../components/sheets/SheetProvider';
+import { useAction } from '../../hooks/useAction';
+import { useBlockPerson } from '../blocks/useBlockPerson';
+import { useCurrentUser } from '../session/sessionSlice';
+import { useLeaveGroupMutation } from './conversationApi';
+import { NeighborRow } from './NeighborRow';
+import { useOpenDirectConversation } from './useOpenDirectConversation';
+
+const MEMBER_OPTIONS = [
+  { value: 'message', label: 'Send a message', icon: 'message-outline' },
+  { value: 'block', label: 'Block', icon: 'account-cancel-outline', tone: 'danger' },
+];
+
+const LEAVE_CONFIRMATION = {
+  title: 'Leave this group?',
+  message: 'You will no longer see its messages. A member can add you again.',
+  confirmLabel: 'Leave',
+  isDestructive: true,
+};
+
+function OtherMemberRow({ person }) {
+  const { chooseOption } = useSheets();
+  const [openConversation] = useOpenDirectConversation(person);
+  const [blockPerson] = useBlockPerson(person);
+
+  async function showOptions() {
+    const choice = await chooseOption({ title: person.name, options: MEMBER_OPTIONS });
+    if (choice === 'message') {
+      await openConversation();
+    } else if (choice === 'block') {
+      await blockPerson();
+    }
+  }
+
+  return <NeighborRow person={person} onPress={showOptions} />;
+}
+
+export function GroupDetails({ group }) {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const [leaveGroup] = useLeaveGroupMutation();
+  const [confirmLeave] = useAction(
+    async () => {
+      await leaveGroup(group.id).unwrap();
+      navigation.popToTop();
+    },
+    { confirmation: LEAVE_CONFIRMATION, successMessage: 'You left the group' },
+  );
+
+  return (
+    <>
+      <RowGroup>
+        {group.members.length < MAX_GROUP_SIZE && (
+          <ItemRow
+            icon="account-plus-outline"
+            title="Add people"
+            onPress={() => navigation.navigate('GroupMembers', { group })}
+          />
+        )}
+        <ItemRow
+          icon="pencil-outline"
+          tone="info"
+          title="Rename group"
+          onPress={() => navigation.navigate('GroupForm', { group })}
+        />
+        <ItemRow
+          icon="exit-to-app"
+          tone="danger"
+          title="Leave group"
+          trailing={null}
+          onPress={confirmLeave}
+        />
+      </RowGroup>
+      <SectionHeading title="Members" />
+      <RowGroup>
+        {group.members.map((person) =>
+          person.id === user.id ? (
+            <NeighborRow key={person.id} person={person} status={{ label: 'You' }} />
+          ) : (
+            <OtherMemberRow key={person.id} person={person} />
+          ),
+        )}
+      </RowGroup>
+    </>
+  );
+}

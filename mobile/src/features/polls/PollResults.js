@@ -1,0 +1,59 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { colors } from '../../styles/tokens';
+import { formatCount, joinDetails } from '../../utils/textFormat';
+import { pollOptionStyles } from './pollOptionStyles';
+
+function ResultBar({ option, percentage, isChosen }) {
+  const barPercentage = useSharedValue(percentage);
+  const widthStyle = useAnimatedStyle(() => ({ width: `${barPercentage.get()}%` }));
+  useEffect(() => barPercentage.set(withTiming(percentage)), [barPercentage, percentage]);
+
+  return (
+    <View
+      accessible
+      aria-label={joinDetails(
+        option.text,
+        `${percentage}%`,
+        formatCount(option.votes, 'vote'),
+        isChosen && 'Your vote',
+      )}
+      style={[pollOptionStyles.option, isChosen && pollOptionStyles.chosenOption]}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <Animated.View style={[styles.bar, isChosen && styles.chosenBar, widthStyle]} />
+      </View>
+      <AppText variant="bodyStrong" style={pollOptionStyles.text}>
+        {option.text}
+      </AppText>
+      {isChosen && <Icon name="check-circle" size={16} color={colors.primary} />}
+      <AppText variant="bodyStrong" style={styles.percentage}>
+        {percentage}%
+      </AppText>
+    </View>
+  );
+}
+
+export function PollResults({ poll: { options, totalVotes }, chosenOptionId }) {
+  return (
+    <View style={pollOptionStyles.list}>
+      {options.map((option) => (
+        <ResultBar
+          key={option.id}
+          option={option}
+          percentage={totalVotes === 0 ? 0 : Math.round((100 * option.votes) / totalVotes)}
+          isChosen={option.id === chosenOptionId}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, backgroundColor: colors.neutralFill },
+  chosenBar: { backgroundColor: colors.primarySoft },
+  percentage: { flexShrink: 0, marginLeft: 'auto' },
+});

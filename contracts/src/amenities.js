@@ -13,6 +13,7 @@ import { pageQuerySchema } from './pagination.js';
 
 export const AMENITY_SCENES = ['lounge', 'terrace', 'gym', 'pool', 'suite', 'meeting'];
 export const MAX_FEE_CENTS = 100_000_000;
+export const MAX_ADVANCE_DAYS = 730;
 const MAX_NAME_LENGTH = 100;
 const MAX_RULES_LENGTH = 5000;
 const MAX_REASON_LENGTH = 300;
@@ -42,7 +43,9 @@ export const amenitySchema = object({
   feeCents: buildIntegerField({ min: 0, max: MAX_FEE_CENTS }).default(0).required('Enter a fee, or 0.'),
   maxActivePerUser: buildIntegerField({ min: 1, max: MAX_BOOKING_COUNT }).required('Enter a limit.'),
   cancelHours: buildIntegerField({ min: 0, max: 365 * 24 }).required('Enter the hours of notice, or 0.'),
-  maxAdvanceDays: buildIntegerField({ min: 1, max: 730 }).default(365).required('Enter a number of days.'),
+  maxAdvanceDays: buildIntegerField({ min: 1, max: MAX_ADVANCE_DAYS })
+    .default(365)
+    .required('Enter a number of days.'),
   scene: buildEnumField(AMENITY_SCENES).default('lounge'),
   imageId: buildIdField().default(null),
 });

@@ -6,6 +6,12 @@ export function addCalendarDays(date, dayCount) {
   return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
+/** Includes both `firstDate` and `lastDate`. */
+export function listCalendarDates(firstDate, lastDate) {
+  const length = (Date.parse(lastDate) - Date.parse(firstDate)) / millisecondsInDay + 1;
+  return Array.from({ length }, (_value, index) => addCalendarDays(firstDate, index));
+}
+
 export function addCalendarMonths(calendarMonth, monthCount) {
   const firstDay = new Date(`${calendarMonth}-01`);
   firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Caption } from '../../components/AppText';
+import { Panel } from '../../components/Panel';
+import { StatusPill } from '../../components/StatusPill';
+import { useBuilding } from '../../hooks/useAppContext';
+import { radii, spacing } from '../../styles/tokens';
+import { formatFee, formatSchedule } from './amenityLabels';
+import { AmenityPicture } from './AmenityPicture';
+
+export function AmenityCard({ amenity }) {
+  const navigation = useNavigation();
+  const { currency } = useBuilding();
+  return (
+    <Panel onPress={() => navigation.navigate('Amenity', { id: amenity.id })} style={styles.card}>
+      <AmenityPicture scene={amenity.scene} imageUrl={amenity.imageUrl} style={styles.picture} />
+      <View style={styles.summary}>
+        <View style={styles.text}>
+          <AppText variant="heading" numberOfLines={2}>
+            {amenity.name}
+          </AppText>
+          <Caption>{formatSchedule(amenity)}</Caption>
+        </View>
+        {amenity.archived ? (
+          <StatusPill label="Archived" />
+        ) : (
+          <StatusPill
+            label={formatFee(amenity.feeCents, currency)}
+            tone={amenity.feeCents === 0 ? 'success' : 'primary'}
+          />
+        )}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  picture: { aspectRatio: 2.35, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+});

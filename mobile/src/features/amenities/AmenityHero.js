@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Caption } from '../../components/AppText';
+import { HeroScreen } from '../../components/layout/HeroScreen';
+import { useBuilding } from '../../hooks/useAppContext';
+import { spacing } from '../../styles/tokens';
+import { joinDetails } from '../../utils/textFormat';
+import { formatFee, formatSchedule } from './amenityLabels';
+import { AmenityPicture } from './AmenityPicture';
+import { AmenityRules } from './AmenityRules';
+
+/** A HeroScreen that opens with the picture, name, hours and rules of `amenity`. */
+export function AmenityHero({ amenity, children, ...screenProps }) {
+  const { currency } = useBuilding();
+  return (
+    <HeroScreen
+      title={amenity.name}
+      hero={
+        <AmenityPicture scene={amenity.scene} imageUrl={amenity.imageUrl} style={StyleSheet.absoluteFill} />
+      }
+      {...screenProps}
+    >
+      <View style={styles.heading}>
+        <AppText role="heading" variant="display">
+          {amenity.name}
+        </AppText>
+        <Caption>{joinDetails(formatSchedule(amenity), formatFee(amenity.feeCents, currency))}</Caption>
+      </View>
+      <AmenityRules amenity={amenity} />
+      {children}
+    </HeroScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+});

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { ItemRow } from '../../components/ItemRow';
+import { useBuilding } from '../../hooks/useAppContext';
+import { formatTimeRange } from '../../utils/timeFormat';
+import { SCENE_DETAILS } from '../amenities/amenityLabels';
+import { getBookingPill } from './bookingLabels';
+
+/** The user's own booking, under a heading that names the day. */
+export function BookingRow({ booking }) {
+  const navigation = useNavigation();
+  const { timeZone } = useBuilding();
+  return (
+    <ItemRow
+      icon={SCENE_DETAILS[booking.amenityScene].icon}
+      title={booking.amenityName}
+      subtitle={formatTimeRange(booking.start, booking.end, timeZone)}
+      status={getBookingPill(booking)}
+      onPress={() => navigation.navigate('Booking', { id: booking.id })}
+    />
+  );
+}

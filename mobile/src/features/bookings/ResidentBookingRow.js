@@ -1,0 +1,17 @@
+import { ItemRow } from '../../components/ItemRow';
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { useBuilding } from '../../hooks/useAppContext';
+import { joinDetails } from '../../utils/textFormat';
+import { formatDayAndTimeRange } from '../../utils/timeFormat';
+
+/** A booking that a manager is about to cancel. */
+export function ResidentBookingRow({ booking }) {
+  const { timeZone } = useBuilding();
+  return (
+    <ItemRow
+      leading={<PersonAvatar person={booking.user} />}
+      title={joinDetails(booking.user.name, booking.unitLabel)}
+      subtitle={formatDayAndTimeRange(booking.start, booking.end, timeZone)}
+    />
+  );
+}

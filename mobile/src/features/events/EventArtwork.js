@@ -57,13 +57,11 @@ export function PartyArtwork() {
       <Balloon x={318} y={110} fill={green} />
       <Path d="m112 100 6-5M268 98l6 4M18 96l4 5" stroke={orange} strokeWidth={4} strokeLinecap="round" />
       <Path d="m140 90 5 3M286 124l3-6M372 100l-4 5" stroke={blue} strokeWidth={4} strokeLinecap="round" />
-      <Rect x={169} y={124} width={52} height={28} rx={5} fill={white} />
-      <Path
-        d="M169 135v-6a5 5 0 0 1 5-5h42a5 5 0 0 1 5 5v6q-6.5 7-13 0-6.5 7-13 0-6.5 7-13 0-6.5 7-13 0z"
-        fill={orange}
-      />
-      <Rect x={193} y={111} width={4} height={13} fill={navy} />
-      <Ellipse cx={195} cy={105} rx={3.5} ry={5} fill={darkOrange} />
+      <Path d="M195 130v-26M193 130l-13-17M197 130l13-17" stroke={green} strokeWidth={3} />
+      <Circle cx={178} cy={112} r={5} fill={white} stroke={orange} strokeWidth={5} />
+      <Circle cx={195} cy={102} r={5} fill={amber} stroke={darkOrange} strokeWidth={5} />
+      <Circle cx={212} cy={112} r={5} fill={amber} stroke={white} strokeWidth={5} />
+      <Path d="M188 126h14l5 16q1 10-7 10h-10q-8 0-7-10z" fill={blue} />
       <Path d="M138 132h16l-2 20h-12zM236 132h16l-2 20h-12z" fill={backdrop} />
       <Path d="M142 158v28M248 158v28" stroke={navy} strokeWidth={5} />
       <Rect x={124} y={151} width={142} height={9} rx={4.5} fill={navy} />

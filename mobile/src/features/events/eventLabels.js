@@ -37,10 +37,9 @@ export function formatAvailability(event) {
 }
 
 export function formatRsvpCount(event) {
-  if (isEventClosed(event)) {
-    return `${formatCount(event.rsvpCount, 'person', 'people')} signed up`;
+  const isClosed = isEventClosed(event);
+  if (event.rsvpCount === 0) {
+    return isClosed ? 'No one signed up' : 'No one has replied yet';
   }
-  return event.rsvpCount === 0
-    ? 'No one has replied yet'
-    : `${formatCount(event.rsvpCount, 'person', 'people')} going`;
+  return `${formatCount(event.rsvpCount, 'person', 'people')} ${isClosed ? 'signed up' : 'going'}`;
 }

@@ -39,10 +39,10 @@ export function PackageArtwork() {
   );
 }
 
-/** The mail room. It fills its parent and stands on the bottom edge. */
+/** The mail room. It fills its parent. */
 export function MailRoomArtwork() {
   return (
-    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 390 220" preserveAspectRatio="xMidYMax slice">
+    <Svg aria-hidden width="100%" height="100%" viewBox="0 0 390 220" preserveAspectRatio="xMidYMid slice">
       <Rect width={390} height={220} fill={cream} />
       <Rect x={226} y={56} width={142} height={76} rx={8} fill={lightAmber} />
       <Path d="M236 78h122M236 110h122" stroke={backdrop} strokeWidth={24} strokeDasharray="26 6" />

@@ -10,7 +10,6 @@ import { announceSuccess } from '../../components/toasts';
 import { useCreateEventMutation, useUpdateEventMutation } from '../../features/events/eventApi';
 import { useBuilding } from '../../hooks/useAppContext';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { formatCount } from '../../utils/textFormat';
 
 const DEFAULT_START_HOUR = 18;
 const DEFAULT_DURATION_HOURS = 2;
@@ -52,10 +51,7 @@ export function EventFormScreen({ navigation, route }) {
       submitLabel={event ? 'Save changes' : 'Publish event'}
     >
       {event?.rsvpCount > 0 && (
-        <Notice
-          icon="bell-outline"
-          message={`We will tell the ${formatCount(event.rsvpCount, 'person', 'people')} going if the plans change.`}
-        />
+        <Notice icon="bell-outline" message="People going are told if the plans change." />
       )}
       <TextField form={form} name="title" label="Title" placeholder="What is happening?" nextField="place" />
       <TextField

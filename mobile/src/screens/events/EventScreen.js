@@ -15,7 +15,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 
 const NOTICES_BY_RSVP_STATE = {
-  attending: { tone: 'success', message: 'You’re on the list. We will tell you if plans change.' },
+  attending: { tone: 'success', icon: 'bell-outline', message: 'We will tell you if the plans change.' },
   cancelled: { tone: 'danger', icon: 'calendar-remove-outline', message: 'This event was cancelled.' },
   ended: { tone: 'neutral', icon: 'calendar-check-outline', message: 'This event has ended.' },
 };

@@ -49,6 +49,7 @@ export function UnitFormScreen({ navigation, route }) {
     },
   });
   const residentNames = unit?.residentNames ?? [];
+  // Leaving an edited form asks whether to keep editing, which a deleted unit cannot offer.
   const isDeletable = Boolean(unit) && residentNames.length === 0 && !form.formState.isDirty;
 
   return (

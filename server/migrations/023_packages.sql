@@ -3,6 +3,7 @@ CREATE TABLE packages (
   unit_id uuid NOT NULL REFERENCES units,
   carrier text NOT NULL,
   storage_location text,
+  search_text text GENERATED ALWAYS AS (normalize_search_text(carrier || ' ' || coalesce(storage_location, ''))) STORED,
   photo_id uuid,
   logged_by uuid NOT NULL REFERENCES users,
   created_at timestamptz(3) NOT NULL,

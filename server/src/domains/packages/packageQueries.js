@@ -17,15 +17,14 @@ const SELECT_PACKAGES = `
   FROM packages
   JOIN units ON units.id = packages.unit_id`;
 
-// $1 is the search text.
+// $1 is the search text. The subqueries are uncorrelated, so each label and name is normalized once, not per package.
 const MATCHES_SEARCH = `(
-  contains_search_text(units.label, $1)
-  OR contains_search_text(packages.carrier, $1)
-  OR contains_search_text(packages.storage_location, $1)
-  OR EXISTS (
-    SELECT FROM package_recipients
-    JOIN users ON users.id = package_recipients.user_id
-    WHERE package_id = packages.id AND contains_search_text(users.name, $1)
+  strpos(packages.search_text, (SELECT normalize_search_text($1))) > 0
+  OR packages.unit_id IN (SELECT id FROM units WHERE contains_search_text(label, $1))
+  OR packages.id IN (
+    SELECT package_id
+    FROM package_recipients
+    WHERE user_id = ANY (ARRAY(SELECT id FROM users WHERE contains_search_text(name, $1)))
   )
 )`;
 

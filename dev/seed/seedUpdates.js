@@ -1,7 +1,20 @@
 import { addMinutes, subHours } from 'date-fns';
 
 // In the order in which they read. Maya is late, so that she has something new.
-const READER_KEYS = ['luis', 'grace', 'ruth', 'priya', 'theo', 'elena', 'amara', 'sam', 'maya', 'kenji', 'omar', 'zoe'];
+const READER_KEYS = [
+  'luis',
+  'grace',
+  'ruth',
+  'priya',
+  'theo',
+  'elena',
+  'amara',
+  'sam',
+  'maya',
+  'kenji',
+  'omar',
+  'zoe',
+];
 
 const UPDATES = [
   {

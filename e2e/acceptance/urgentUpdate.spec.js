@@ -14,7 +14,10 @@ async function sortTextsFromTop(page, texts) {
     .map(({ text }) => text);
 }
 
-test('check 5: an urgent update is pushed to a resident and pinned on Updates', async ({ openApp, backend }) => {
+test('check 5: an urgent update is pushed to a resident and pinned on Updates', async ({
+  openApp,
+  backend,
+}) => {
   const residentPage = await openApp('maya');
   await pressButton(residentPage, 'See all updates');
 

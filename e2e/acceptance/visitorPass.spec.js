@@ -1,7 +1,10 @@
 import { fillField, getButton, getText, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 
-test('check 4: a pass that staff check in by its code can no longer be edited', async ({ openApp, backend }) => {
+test('check 4: a pass that staff check in by its code can no longer be edited', async ({
+  openApp,
+  backend,
+}) => {
   const residentPage = await openApp('maya');
   await pressButton(residentPage, 'Add visitor');
   await fillField(residentPage, 'Name', 'Alex Rivera');

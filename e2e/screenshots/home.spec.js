@@ -34,7 +34,10 @@ test('home of a manager', async ({ openApp, backend }) => {
   await captureScreen(page, 'home/manager', { readyText: 'Needs you' });
   await backend.requestAs('dana', 'PATCH /me', { name: LONG_NAME });
   await page.reload();
-  await captureScreen(page, 'home/manager-long-name', { readyText: 'Hello, Maximiliana', includeNarrow: true });
+  await captureScreen(page, 'home/manager-long-name', {
+    readyText: 'Hello, Maximiliana',
+    includeNarrow: true,
+  });
 });
 
 test('home of a manager on the first day', async ({ openApp }) => {

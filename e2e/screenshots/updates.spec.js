@@ -18,7 +18,10 @@ test('updates of a resident', async ({ openApp }) => {
 });
 
 test('updates with notifications denied', async ({ openApp, backend }) => {
-  await backend.requestAs('dana', 'POST /updates', { title: `Welcome ${LONG_NAME}`, body: 'Our new concierge.' });
+  await backend.requestAs('dana', 'POST /updates', {
+    title: `Welcome ${LONG_NAME}`,
+    body: 'Our new concierge.',
+  });
   const page = await openApp('maya', { previewFlags: ['notificationsDenied'] });
   await openScreen(page, 'Updates');
   await captureScreen(page, 'updates/list-denied', { readyText: 'Pinned' });

@@ -173,7 +173,9 @@ describe('requestPermission', () => {
   it('creates a channel on Android only', async () => {
     await pushGateway.requestPermission();
 
-    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
+      Platform.OS === 'android' ? 1 : 0,
+    );
   });
 });
 

@@ -18,7 +18,11 @@ export function HomePlaceholder({ query }) {
     <EmptyState
       artwork={<CloudArtwork />}
       title="We could not load your day"
-      hint={query.error.code === NO_CONNECTION_ERROR.code ? 'It will load when you are back online.' : query.error.message}
+      hint={
+        query.error.code === NO_CONNECTION_ERROR.code
+          ? 'It will load when you are back online.'
+          : query.error.message
+      }
       action={{ label: 'Try again', icon: 'refresh', isBusy: query.isFetching, onPress: query.refetch }}
     />
   );

@@ -1,7 +1,11 @@
 import { UpdateRow } from '../updates/UpdateRow';
 import { HomeSection } from './HomeSection';
 
-const EMPTY_ROW = { icon: 'bullhorn-outline', title: 'No updates yet', subtitle: 'Building news will appear here' };
+const EMPTY_ROW = {
+  icon: 'bullhorn-outline',
+  title: 'No updates yet',
+  subtitle: 'Building news will appear here',
+};
 
 export function LatestUpdates({ updates }) {
   return (

@@ -8,7 +8,12 @@ import { listAttentionItems } from './attentionItems';
 import { HomeSection } from './HomeSection';
 import { useHomeNavigation } from './useHomeNavigation';
 
-const EMPTY_ROW = { icon: 'check', tone: 'success', title: 'All caught up', subtitle: 'Nothing is waiting on you' };
+const EMPTY_ROW = {
+  icon: 'check',
+  tone: 'success',
+  title: 'All caught up',
+  subtitle: 'Nothing is waiting on you',
+};
 
 function CountTile({ count, label, routeName }) {
   const openRoute = useHomeNavigation();
@@ -32,7 +37,11 @@ export function StaffSections({ desk, management }) {
       </HomeSection>
       <SectionHeading title="Today" />
       <View style={styles.tiles}>
-        <CountTile count={desk.visitors.expected + desk.visitors.checkedIn} label="Visitors" routeName="VisitorDesk" />
+        <CountTile
+          count={desk.visitors.expected + desk.visitors.checkedIn}
+          label="Visitors"
+          routeName="VisitorDesk"
+        />
         <CountTile count={desk.bookingCount} label="Bookings" routeName="DayBookings" />
         <CountTile count={desk.requests.openCount} label="Requests" routeName="Requests" />
       </View>

@@ -29,7 +29,9 @@ function describeUrgentRequests({ urgentCount, unassignedUrgentCount }) {
     tone: 'danger',
     title: formatCount(urgentCount, 'urgent request'),
     subtitle:
-      unassignedUrgentCount > 0 ? formatCount(unassignedUrgentCount, 'is unassigned', 'are unassigned') : 'Someone is on it',
+      unassignedUrgentCount > 0
+        ? formatCount(unassignedUrgentCount, 'is unassigned', 'are unassigned')
+        : 'Someone is on it',
   };
 }
 

@@ -30,7 +30,10 @@ export function HomeTabScreen() {
   const query = useCachedQuery(homeApi.endpoints.getHome);
 
   return (
-    <HomeFrame band={<GreetingBand user={user} unreadCount={query.data?.unreadNotificationCount} />} onRefresh={query.refetch}>
+    <HomeFrame
+      band={<GreetingBand user={user} unreadCount={query.data?.unreadNotificationCount} />}
+      onRefresh={query.refetch}
+    >
       <KeyCardButton />
       <ShortcutPanel user={user} />
       <OfflineBanner style={styles.offlineBanner} />

@@ -24,7 +24,14 @@ const EMPTY_MANAGEMENT = {
 };
 
 function buildHome(overrides) {
-  return { updates: [], unreadNotificationCount: 0, personal: null, desk: null, management: null, ...overrides };
+  return {
+    updates: [],
+    unreadNotificationCount: 0,
+    personal: null,
+    desk: null,
+    management: null,
+    ...overrides,
+  };
 }
 
 function renderHome(user, overrides) {

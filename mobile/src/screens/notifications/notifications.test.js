@@ -95,17 +95,27 @@ describe('notification:new', () => {
     const { alerts } = deviceAdapters.pushGateway;
     act(() => setAppState(appState));
     for (const targetId of ['open', 'other']) {
-      await backend.emitEvent('notification:new', buildNotification({ targetType: 'conversation', targetId }));
+      await backend.emitEvent(
+        'notification:new',
+        buildNotification({ targetType: 'conversation', targetId }),
+      );
     }
     await waitFor(() => expect(alerts.at(-1)?.targetId).toBe('other'));
     return alerts.map((alert) => alert.targetId);
   }
 
   it('refreshes the record on screen', async () => {
-    const { backend } = await renderApp({ screenName: 'VisitorPass', params: { id: 'visitor-1' }, routes: ROUTES });
+    const { backend } = await renderApp({
+      screenName: 'VisitorPass',
+      params: { id: 'visitor-1' },
+      routes: ROUTES,
+    });
     await backend.waitForSocket();
     await screen.findByText('Expected');
-    backend.setRoute('GET /visitors/visitor-1', buildVisitor({ status: 'checked_in', checkedInAt: new Date() }));
+    backend.setRoute(
+      'GET /visitors/visitor-1',
+      buildVisitor({ status: 'checked_in', checkedInAt: new Date() }),
+    );
 
     await backend.emitEvent('notification:new', NOTIFICATION);
 

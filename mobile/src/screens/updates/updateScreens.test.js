@@ -107,7 +107,11 @@ describe('UpdateScreen', () => {
 
 describe('UpdateFormScreen', () => {
   async function renderFilledForm(response) {
-    const app = await renderApp({ user: MANAGER, screenName: 'UpdateForm', routes: { 'POST /updates': response } });
+    const app = await renderApp({
+      user: MANAGER,
+      screenName: 'UpdateForm',
+      routes: { 'POST /updates': response },
+    });
     await fillField('Title', 'Water off');
     await fillField('Message', 'Until 3 PM.');
     return app;

@@ -42,7 +42,10 @@ describe('POST /notifications/:id/read', () => {
 
     await resident.client.post(`/notifications/${notification.id}/read`);
 
-    expect((await getInbox(resident)).items).toMatchObject([{ readAt: expect.any(String) }, { readAt: null }]);
+    expect((await getInbox(resident)).items).toMatchObject([
+      { readAt: expect.any(String) },
+      { readAt: null },
+    ]);
   });
 
   it('returns 404 to a user who is not a recipient', async () => {

@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { buildNotificationContent, muteCategory, sendNotification } from '../../../test/notificationFixtures.js';
+import {
+  buildNotificationContent,
+  muteCategory,
+  sendNotification,
+} from '../../../test/notificationFixtures.js';
 import { connectSocket, flushSocketEvents, recordEvents } from '../../../test/socketFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
 import { advanceClock, getContext, runQueuedJobs, setUpTestServer } from '../../../test/testServer.js';

@@ -1,0 +1,34 @@
+import { useWatch } from 'react-hook-form';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { callPhoneNumber } from '../../components/links';
+import { Notice } from '../../components/Notice';
+import { useBuilding } from '../../hooks/useAppContext';
+import { useCurrentUser } from '../session/sessionSlice';
+import { hasStaffAccess } from '@fanlight/contracts/roles';
+
+const PRIORITY_OPTIONS = [
+  { value: 'normal', label: 'Normal', icon: 'clock-outline' },
+  { value: 'urgent', label: 'Urgent', icon: 'alert-outline' },
+];
+
+function UrgentNotice() {
+  const { deskPhone } = useBuilding();
+  return (
+    <Notice
+      tone="warning"
+      message="If it can’t wait, tell the desk too. For fire or gas, call emergency services."
+      action={deskPhone && { label: 'Call the desk', onPress: () => callPhoneNumber(deskPhone) }}
+    />
+  );
+}
+
+export function PriorityField({ form }) {
+  const user = useCurrentUser();
+  const priority = useWatch({ control: form.control, name: 'priority' });
+  return (
+    <>
+      <ChoiceField form={form} name="priority" label="Priority" options={PRIORITY_OPTIONS} />
+      {priority === 'urgent' && !hasStaffAccess(user) && <UrgentNotice />}
+    </>
+  );
+}

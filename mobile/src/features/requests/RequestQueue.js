@@ -1,0 +1,88 @@
+import { isClosedStatus } from '@fanlight/contracts/requests';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FilterPills } from '../../components/FilterPills';
+import { PagedList } from '../../components/lists/PagedList';
+import { spacing } from '../../styles/tokens';
+import { useCurrentUser } from '../session/sessionSlice';
+import { NO_REQUEST_FILTER } from './requestApi';
+import { renderRequestCard } from './RequestCard';
+import { ToolboxArtwork } from './ToolboxArtwork';
+import { isUnsentRequest, useRequestList } from './useRequestList';
+import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
+
+const EMPTY_TEXTS_BY_FILTER_NAME = {
+  open: { title: 'All caught up', hint: 'New requests appear here as they come in.' },
+  mine: { title: 'Nothing assigned to you', hint: 'Start a request and it becomes yours.' },
+  submitted: { title: 'No new requests', hint: 'New requests appear here as they come in.' },
+  in_progress: { title: 'Nothing in progress', hint: 'Requests move here when work starts.' },
+  on_hold: { title: 'Nothing on hold', hint: 'Paused work is listed here.' },
+  completed: { title: 'Nothing completed yet', hint: 'Finished work is listed here.' },
+  cancelled: { title: 'Nothing cancelled', hint: 'Requests that residents cancel are listed here.' },
+};
+
+function buildFilterOptions(counts) {
+  return [
+    { value: 'open', label: 'Open', count: counts?.open },
+    { value: 'mine', label: 'Mine', count: counts?.assignedToMe },
+    { value: 'submitted', label: 'Submitted', count: counts?.submitted },
+    { value: 'in_progress', label: 'In progress', count: counts?.inProgress },
+    { value: 'on_hold', label: 'On hold', count: counts?.onHold },
+    { value: 'completed', label: 'Completed' },
+    { value: 'cancelled', label: 'Cancelled' },
+  ];
+}
+
+function buildFilter(filterName, user) {
+  if (filterName === 'open') {
+    return NO_REQUEST_FILTER;
+  }
+  return filterName === 'mine' ? { assigneeId: user.id } : { status: filterName };
+}
+
+function getSectionTitle(item) {
+  if (isUnsentRequest(item)) {
+    return 'Not sent yet';
+  }
+  if (isClosedStatus(item.status)) {
+    return 'Latest first';
+  }
+  return item.priority === 'urgent' ? 'Urgent' : 'Oldest first';
+}
+
+export function RequestQueue({ createAction }) {
+  const user = useCurrentUser();
+  const [filterName, setFilterName] = useState('open');
+  const list = useRequestList(buildFilter(filterName, user));
+  const counts = useLastDefinedValue(list.firstPage?.counts);
+
+  return (
+    <>
+      <View style={styles.filters}>
+        <FilterPills
+          isOutlined
+          options={buildFilterOptions(counts)}
+          value={filterName}
+          onChange={setFilterName}
+        />
+      </View>
+      <PagedList
+        key={filterName}
+        list={list}
+        layout="cards"
+        renderItem={renderRequestCard}
+        getSectionTitle={getSectionTitle}
+        floatingAction={createAction}
+        empty={{
+          ...EMPTY_TEXTS_BY_FILTER_NAME[filterName],
+          artwork: <ToolboxArtwork />,
+          action: createAction,
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,4 +1,4 @@
-import { fillField, getText, openScreen, pressButton, pressTab, setOffline } from '../support/actions.js';
+import { fillField, openScreen, pressButton, pressTab, setOffline } from '../support/actions.js';
 import { captureScreen, LONG_NAME } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
 import { testListStates } from '../support/listStates.js';

@@ -1,10 +1,10 @@
+import { hasStaffAccess } from '@fanlight/contracts/roles';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { callPhoneNumber } from '../../components/links';
 import { Notice } from '../../components/Notice';
 import { useBuilding } from '../../hooks/useAppContext';
 import { useCurrentUser } from '../session/sessionSlice';
-import { hasStaffAccess } from '@fanlight/contracts/roles';
 
 const PRIORITY_OPTIONS = [
   { value: 'normal', label: 'Normal', icon: 'clock-outline' },

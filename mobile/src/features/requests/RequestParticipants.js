@@ -1,4 +1,5 @@
 import { isClosedStatus } from '@fanlight/contracts/requests';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { IconCircle } from '../../components/IconCircle';
 import { ItemRow } from '../../components/ItemRow';
@@ -6,7 +7,6 @@ import { callPhoneNumber } from '../../components/links';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { RowGroup } from '../../components/RowGroup';
 import { useSheets } from '../../components/sheets/SheetProvider';
-import { Button } from '../../components/Button';
 import { announceSuccess } from '../../components/toasts';
 import { useAction } from '../../hooks/useAction';
 import { colors } from '../../styles/tokens';

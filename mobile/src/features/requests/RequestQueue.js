@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FilterPills } from '../../components/FilterPills';
 import { PagedList } from '../../components/lists/PagedList';
+import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
 import { spacing } from '../../styles/tokens';
 import { useCurrentUser } from '../session/sessionSlice';
 import { NO_REQUEST_FILTER } from './requestApi';
 import { renderRequestCard } from './RequestCard';
 import { ToolboxArtwork } from './ToolboxArtwork';
 import { isUnsentRequest, useRequestList } from './useRequestList';
-import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
 
 const EMPTY_TEXTS_BY_FILTER_NAME = {
   open: { title: 'All caught up', hint: 'New requests appear here as they come in.' },

@@ -1,7 +1,7 @@
+import { formatContactUrl } from '@fanlight/contracts/contactUrls';
 import { Button } from '../../components/Button';
 import { ItemRow } from '../../components/ItemRow';
 import { openLink } from '../../components/links';
-import { formatContactUrl } from '@fanlight/contracts/contactUrls';
 
 const WEBSITE_LABELS = { icon: 'web', name: 'Website', actionLabel: 'Visit website' };
 const LABELS_BY_SCHEME = {

@@ -6,7 +6,7 @@ import { userApi } from './userApi';
 const NO_RESIDENTS = {
   artwork: <PeopleArtwork />,
   title: 'No residents yet',
-  hint: 'They appear here once a manager approves them.',
+  hint: 'Approved residents appear here.',
 };
 
 /** The active people who live in a unit, for staff. `renderResident` must be a stable function. */

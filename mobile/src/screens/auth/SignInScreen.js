@@ -12,6 +12,15 @@ import { startSession } from '../../features/session/sessionThunks';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { colors, spacing } from '../../styles/tokens';
 
+function LinkPrompt({ question, ...buttonProps }) {
+  return (
+    <View style={styles.linkPrompt}>
+      <AppText color={colors.secondaryText}>{question}</AppText>
+      <TextButton {...buttonProps} />
+    </View>
+  );
+}
+
 export function SignInScreen({ navigation }) {
   const dispatch = useDispatch();
   const { data: building } = useGetPublicBuildingQuery();
@@ -21,6 +30,7 @@ export function SignInScreen({ navigation }) {
     defaultValues: { email: '', password: '' },
     onSave: async (credentials) => dispatch(startSession(await signIn(credentials).unwrap())),
   });
+  const openCodeForm = () => navigation.navigate('EnterCode', { email: form.getValues('email') });
 
   return (
     <AuthLayout title="Welcome home" subtitle={`Sign in to ${building?.name ?? 'your building'}.`}>
@@ -33,15 +43,15 @@ export function SignInScreen({ navigation }) {
         returnKeyType="go"
         onSubmitEditing={form.submitForm}
       />
-      <TextButton
-        label="Forgot password?"
-        onPress={() => navigation.navigate('EnterCode', { email: form.getValues('email') })}
-        style={styles.forgotPassword}
-      />
+      <TextButton label="Forgot password?" onPress={openCodeForm} style={styles.forgotPassword} />
       <SubmitButton form={form} label="Sign in" />
-      <View style={styles.signUp}>
-        <AppText color={colors.secondaryText}>New to the building?</AppText>
-        <TextButton label="Create an account" onPress={() => navigation.navigate('SignUp')} />
+      <View>
+        <LinkPrompt
+          question="New to the building?"
+          label="Create an account"
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <LinkPrompt question="Joining the team?" label="Use a one-time code" onPress={openCodeForm} />
       </View>
     </AuthLayout>
   );
@@ -49,7 +59,7 @@ export function SignInScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   forgotPassword: { alignSelf: 'flex-end', marginTop: -spacing.md },
-  signUp: {
+  linkPrompt: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -28,6 +28,10 @@ const MATCHES_SEARCH = `(
   )
 )`;
 
+// $2 is the user's id. The array makes the planner start from that user's packages instead of the building's.
+const HAS_RECIPIENT =
+  'packages.id = ANY (ARRAY(SELECT package_id FROM package_recipients WHERE user_id = $2))';
+
 const LATEST_ARRIVAL_FIRST = { createdAt: TIME_DESCENDING, id: ID_TIEBREAK };
 const LATEST_COLLECTION_FIRST = { collectedAt: TIME_DESCENDING, id: ID_TIEBREAK };
 
@@ -70,8 +74,8 @@ export function listWaitingPackagesByRecipient(database, { userId, search, page 
   return queryPage(
     database,
     `${SELECT_PACKAGES}
-     JOIN package_recipients recipient ON recipient.package_id = packages.id AND recipient.user_id = $2
-     WHERE packages.collected_at IS NULL AND ${MATCHES_SEARCH} AND (packages.created_at, packages.id) < ($3, $4)
+     WHERE ${HAS_RECIPIENT} AND packages.collected_at IS NULL AND ${MATCHES_SEARCH}
+       AND (packages.created_at, packages.id) < ($3, $4)
      ORDER BY packages.created_at DESC, packages.id DESC
      LIMIT $5`,
     [search, userId],
@@ -83,8 +87,7 @@ export function listCollectedPackagesByRecipient(database, { userId, search, pag
   return queryPage(
     database,
     `${SELECT_PACKAGES}
-     JOIN package_recipients recipient ON recipient.package_id = packages.id AND recipient.user_id = $2
-     WHERE packages.collected_at IS NOT NULL AND ${MATCHES_SEARCH}
+     WHERE ${HAS_RECIPIENT} AND packages.collected_at IS NOT NULL AND ${MATCHES_SEARCH}
        AND (packages.collected_at, packages.id) < ($3, $4)
      ORDER BY packages.collected_at DESC, packages.id DESC
      LIMIT $5`,

@@ -62,6 +62,12 @@ describe('GET /amenities/:id/slots', () => {
     expect(response.body.restriction.code).toBe('booking_limit_reached');
   });
 
+  it('lists no slot as available to a user who cannot book', async () => {
+    const slots = await listSlots(await createStaff(), await createAmenity({ feeCents: 4000 }));
+
+    expect(slots.map((slot) => slot.available)).toEqual(Array(14).fill(false));
+  });
+
   it.each(['2027-01-08', '2027-03-13', '2027-11-06', '2028-01-08'])(
     'lists as available exactly the bookable slots of %s',
     async (date) => {

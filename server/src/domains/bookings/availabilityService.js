@@ -22,7 +22,7 @@ function listOverlappingRanges(ranges, slot) {
   return ranges.filter((range) => range.startMs < slot.end.getTime() && range.endMs > slot.start.getTime());
 }
 
-function findUnavailableReason(slot, { amenity, usage, now }) {
+function findUnavailableReason(slot, { amenity, usage, restriction, now }) {
   const leadTimeMs = slot.start.getTime() - now.getTime();
   if (leadTimeMs <= 0) {
     return 'slot_started';
@@ -36,18 +36,21 @@ function findUnavailableReason(slot, { amenity, usage, now }) {
   if (leadTimeMs > amenity.maxAdvanceDays * millisecondsInDay) {
     return 'too_far_ahead';
   }
-  return slot.remainingCount === 0 ? 'slot_full' : null;
+  if (slot.remainingCount === 0) {
+    return 'slot_full';
+  }
+  return restriction?.code ?? null;
 }
 
 /** Counts by overlap, because a booking made before `slotMinutes` changed can span several slots. */
-function getSlotAvailability({ start, end }, { amenity, usage, now }) {
+function getSlotAvailability({ start, end }, { amenity, usage, restriction, now }) {
   const bookedRanges = listOverlappingRanges(usage.bookedRanges, { start, end });
   const bookingCount = bookedRanges.reduce((sum, range) => sum + range.bookingCount, 0);
   const remainingCount = Math.max(0, amenity.capacity - bookingCount);
   const ownBookingId = bookedRanges.find((range) => range.ownBookingId)?.ownBookingId ?? null;
   const unavailableReason = findUnavailableReason(
     { start, end, remainingCount, ownBookingId },
-    { amenity, usage, now },
+    { amenity, usage, restriction, now },
   );
   return {
     start,
@@ -83,9 +86,10 @@ export async function listSlots({ pool, clock }, user, amenityId, date) {
   const now = clock.now();
   const period = { start: slots[0].start, end: slots.at(-1).end };
   const usage = await bookingQueries.findAmenityUsage(pool, { amenityId, userId: user.id, period, now });
+  const restriction = findUserRestriction(user, { amenity, usage });
   return {
-    items: slots.map((slot) => getSlotAvailability(slot, { amenity, usage, now })),
-    restriction: findUserRestriction(user, { amenity, usage }),
+    items: slots.map((slot) => getSlotAvailability(slot, { amenity, usage, restriction, now })),
+    restriction,
   };
 }
 
@@ -101,13 +105,11 @@ export async function getBookableSlot(transaction, { amenity, user, start, now }
     period: slot,
     now,
   });
-  const { unavailableReason } = getSlotAvailability(slot, { amenity, usage, now });
-  if (unavailableReason) {
-    throw new ConflictError(unavailableReason, MESSAGES_BY_UNAVAILABLE_REASON[unavailableReason]);
-  }
   const restriction = findUserRestriction(user, { amenity, usage });
-  if (restriction) {
-    throw new ConflictError(restriction.code, restriction.message);
+  const { unavailableReason } = getSlotAvailability(slot, { amenity, usage, restriction, now });
+  if (unavailableReason) {
+    const message = MESSAGES_BY_UNAVAILABLE_REASON[unavailableReason] ?? restriction.message;
+    throw new ConflictError(unavailableReason, message);
   }
   return slot;
 }

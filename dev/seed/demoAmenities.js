@@ -15,7 +15,7 @@ export const DEMO_AMENITIES = {
   gym: {
     name: 'Fitness studio',
     scene: 'gym',
-    rules: 'Wipe down equipment and rack your weights.\nIndoor shoes only. Ages 16 and up.',
+    rules: 'Wipe down and rack what you use.\nIndoor shoes only. Ages 16 and up.',
     openTime: '06:00',
     closeTime: '22:00',
     slotMinutes: 60,

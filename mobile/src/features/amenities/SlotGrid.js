@@ -19,17 +19,18 @@ const TILES_BY_UNAVAILABLE_REASON = {
   slot_full: { variant: 'disabled', caption: 'Unavailable' },
 };
 
+// A slot that has room, for a user under a restriction. The footer states the restriction.
+const RESTRICTED_TILE = { variant: 'muted', caption: 'Open to others', disabled: true };
+
 function describeSlot(slot, { isSelected, capacity }) {
   if (!slot.available) {
-    return TILES_BY_UNAVAILABLE_REASON[slot.unavailableReason];
+    return TILES_BY_UNAVAILABLE_REASON[slot.unavailableReason] ?? RESTRICTED_TILE;
   }
   if (isSelected) {
     return { variant: 'selected', caption: 'Selected' };
   }
-  return {
-    variant: 'plain',
-    caption: capacity === 1 ? 'Available' : `${formatCount(slot.remainingCount, 'spot')} left`,
-  };
+  const caption = capacity === 1 ? 'Available' : `${formatCount(slot.remainingCount, 'spot')} left`;
+  return { variant: 'plain', caption };
 }
 
 const SlotTile = memo(function SlotTile({ slot, capacity, isSelected, onSelect }) {

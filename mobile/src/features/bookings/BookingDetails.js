@@ -4,10 +4,10 @@ import { ItemRow } from '../../components/ItemRow';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { RowGroup } from '../../components/RowGroup';
 import { useBuilding } from '../../hooks/useAppContext';
-import { formatDayAndTime, formatDayAndTimeRange } from '../../utils/timeFormat';
+import { formatDayAndTime } from '../../utils/timeFormat';
 import { formatFee, SCENE_DETAILS } from '../amenities/amenityLabels';
 import { formatUnit } from '../people/peopleLabels';
-import { getBookingPhase, REFUND_PILLS } from './bookingLabels';
+import { formatBookedDayAndHours, getBookingPhase, REFUND_PILLS } from './bookingLabels';
 
 function describePayment({ status, paymentId, refundStatus, unitLabel }) {
   const accountName = `${formatUnit(unitLabel)}’s account`;
@@ -38,7 +38,7 @@ export function BookingDetails({ booking, isOwner }) {
       <ItemRow
         icon={SCENE_DETAILS[booking.amenityScene].icon}
         title={booking.amenityName}
-        subtitle={formatDayAndTimeRange(booking.start, booking.end, timeZone)}
+        subtitle={formatBookedDayAndHours(booking, timeZone)}
         onPress={() => navigation.navigate('Amenity', { id: booking.amenityId }, { pop: true })}
       />
       {booking.feeCents > 0 && (

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ItemRow } from '../../components/ItemRow';
 import { useBuilding } from '../../hooks/useAppContext';
-import { formatTimeRange } from '../../utils/timeFormat';
 import { SCENE_DETAILS } from '../amenities/amenityLabels';
-import { getBookingPill } from './bookingLabels';
+import { formatBookedHours, getBookingPill } from './bookingLabels';
 
 /** The user's own booking, under a heading that names the day. */
 export function BookingRow({ booking }) {
@@ -13,7 +12,7 @@ export function BookingRow({ booking }) {
     <ItemRow
       icon={SCENE_DETAILS[booking.amenityScene].icon}
       title={booking.amenityName}
-      subtitle={formatTimeRange(booking.start, booking.end, timeZone)}
+      subtitle={formatBookedHours(booking, timeZone)}
       status={getBookingPill(booking)}
       onPress={() => navigation.navigate('Booking', { id: booking.id })}
     />

@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   body: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: 20 },
   badge: {
     marginTop: -BADGE_SIZE / 2 - spacing.xs,
+    marginBottom: spacing.sm,
     padding: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

@@ -2,7 +2,7 @@ import { ItemRow } from '../../components/ItemRow';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { useBuilding } from '../../hooks/useAppContext';
 import { joinDetails } from '../../utils/textFormat';
-import { formatDayAndTimeRange } from '../../utils/timeFormat';
+import { formatBookedDayAndHours } from './bookingLabels';
 
 /** A booking that a manager is about to cancel. */
 export function ResidentBookingRow({ booking }) {
@@ -11,7 +11,7 @@ export function ResidentBookingRow({ booking }) {
     <ItemRow
       leading={<PersonAvatar person={booking.user} />}
       title={joinDetails(booking.user.name, booking.unitLabel)}
-      subtitle={formatDayAndTimeRange(booking.start, booking.end, timeZone)}
+      subtitle={formatBookedDayAndHours(booking, timeZone)}
     />
   );
 }

@@ -8,9 +8,10 @@ import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useBuilding } from '../../hooks/useAppContext';
 import { spacing } from '../../styles/tokens';
-import { formatDayAndTimeInSentence, formatDayAndTimeRange } from '../../utils/timeFormat';
+import { formatDayAndTimeInSentence } from '../../utils/timeFormat';
 import { formatFee } from '../amenities/amenityLabels';
 import { useBookSlotMutation } from './bookingApi';
+import { formatBookedDayAndHours } from './bookingLabels';
 
 function CancelDeadlineNotice({ deadline, now }) {
   const { timeZone } = useBuilding();
@@ -44,9 +45,7 @@ export function SlotFooter({ amenity, slot, restriction, now }) {
       <View style={styles.row}>
         <View style={styles.summary}>
           <AppText variant="title">{formatFee(amenity.feeCents, currency)}</AppText>
-          <Caption>
-            {slot ? formatDayAndTimeRange(slot.start, slot.end, timeZone) : 'Choose a start time'}
-          </Caption>
+          <Caption>{slot ? formatBookedDayAndHours(slot, timeZone) : 'Choose a start time'}</Caption>
         </View>
         <Button
           label={amenity.feeCents === 0 ? 'Book now' : 'Book and pay'}

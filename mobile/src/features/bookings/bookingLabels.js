@@ -1,4 +1,6 @@
-import { isPast } from 'date-fns';
+import { getCalendarDate } from '@fanlight/contracts/buildingTime';
+import { isPast, subMinutes } from 'date-fns';
+import { formatDayLabel, formatTimeRange } from '../../utils/timeFormat';
 
 const PILLS_BY_PHASE = {
   unpaid: { label: 'Unpaid', tone: 'warning' },
@@ -22,6 +24,18 @@ export function getBookingPhase(booking) {
     return isPast(booking.end) ? 'ended' : 'confirmed';
   }
   return booking.cancelCause === 'expired' ? 'expired' : 'cancelled';
+}
+
+/** `6:00–8:00 PM` or `3:00 PM–11:00 AM next day`, for a booking or a slot. */
+export function formatBookedHours({ start, end }, timeZone) {
+  const lastMinute = subMinutes(end, 1);
+  const isOvernight = getCalendarDate(start, timeZone) !== getCalendarDate(lastMinute, timeZone);
+  return `${formatTimeRange(start, end, timeZone)}${isOvernight ? ' next day' : ''}`;
+}
+
+/** `Today, 6:00–8:00 PM` */
+export function formatBookedDayAndHours(booking, timeZone) {
+  return `${formatDayLabel(booking.start, timeZone)}, ${formatBookedHours(booking, timeZone)}`;
 }
 
 export function getBookingPill(booking) {

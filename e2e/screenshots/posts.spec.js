@@ -28,7 +28,9 @@ test('feed', async ({ openApp }) => {
   await captureScreen(page, 'posts/feed', { readyText: 'Priya Nair' });
   await scrollFeed(page, 640);
   await captureScreen(page, 'posts/feed-photos', { readyText: 'Theo Lindqvist' });
-  await scrollFeed(page, 740);
+  await scrollFeed(page, 420);
+  await captureScreen(page, 'posts/feed-two-photos', { readyText: 'Maya Chen' });
+  await scrollFeed(page, 360);
   await captureScreen(page, 'posts/feed-four-photos', { readyText: 'Amara Diallo' });
   await scrollFeed(page, 2000);
   await setOffline(page, true);
@@ -51,7 +53,7 @@ test('reporting a post', async ({ openApp }) => {
   await pressButton(page, 'Report post');
   await captureScreen(page, 'posts/report-reasons', { readyText: 'Something else', includeNarrow: true });
   await pressButton(page, 'Something else');
-  await captureScreen(page, 'posts/reported', { readyText: 'Reported. Your name is not shared.' });
+  await captureScreen(page, 'posts/reported', { readyText: 'Reported anonymously. Thank you.' });
 });
 
 test('post with comments', async ({ openApp }) => {

@@ -1,6 +1,12 @@
 import { RESIDENT } from './userFixtures';
 
-export const NEIGHBOR = { id: 'user-sam', name: 'Sam Okafor', role: 'resident', unitLabel: '7A', avatarUrl: null };
+export const NEIGHBOR = {
+  id: 'user-sam',
+  name: 'Sam Okafor',
+  role: 'resident',
+  unitLabel: '7A',
+  avatarUrl: null,
+};
 
 export function buildPost({ author = NEIGHBOR, ...overrides } = {}) {
   return {

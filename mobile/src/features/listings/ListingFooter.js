@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -7,18 +8,25 @@ import { useAction } from '../../hooks/useAction';
 import { spacing } from '../../styles/tokens';
 import { useStartConversationMutation } from '../conversations/conversationApi';
 import { useCurrentUser } from '../session/sessionSlice';
-import { useMarkListingSoldMutation, useRelistListingMutation } from './listingApi';
+import { listingApi, useMarkListingSoldMutation, useRelistListingMutation } from './listingApi';
 import { CONDITION_LABELS } from './listingLabels';
 import { ListingPrice } from './ListingPrice';
 
 function MessageSellerButton({ listing }) {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const [startConversation] = useStartConversationMutation();
   const [openThread, isOpening] = useAction(async () => {
-    const { id } = await startConversation({ listingId: listing.id }).unwrap();
-    navigation.navigate('Thread', { id });
+    try {
+      const { id } = await startConversation({ listingId: listing.id }).unwrap();
+      navigation.navigate('Thread', { id });
+    } catch (error) {
+      // The listing can have been sold or removed since it was loaded.
+      dispatch(listingApi.util.invalidateTags(['Listing']));
+      throw error;
+    }
   });
-  return <Button label="Message seller" icon="message-outline" isBusy={isOpening} onPress={openThread} />;
+  return <Button label="Message seller" isBusy={isOpening} onPress={openThread} />;
 }
 
 function MarkSoldButton({ listing }) {

@@ -33,7 +33,7 @@ export function useReportTarget({ targetType, id }) {
     });
     if (reason) {
       await createReport({ targetType, targetId: id, reason }).unwrap();
-      announceSuccess('Reported. Your name is not shared.');
+      announceSuccess('Reported anonymously. Thank you.');
     }
   });
 }

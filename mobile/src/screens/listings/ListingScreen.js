@@ -2,9 +2,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Caption } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
+import { ItemRow } from '../../components/ItemRow';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { QueryScreen } from '../../components/layout/QueryScreen';
-import { Notice } from '../../components/Notice';
 import { StatusPill } from '../../components/StatusPill';
 import { listingApi } from '../../features/listings/listingApi';
 import { ListingFooter } from '../../features/listings/ListingFooter';
@@ -14,6 +14,7 @@ import { UnderReviewNotice } from '../../features/moderation/UnderReviewNotice';
 import { Byline } from '../../features/people/Byline';
 import { useBuilding } from '../../hooks/useAppContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { spacing } from '../../styles/tokens';
 import { formatDayAndTimeInSentence } from '../../utils/timeFormat';
 
@@ -32,14 +33,19 @@ function ListingHeading({ listing }) {
   );
 }
 
-function HandoverNotice({ listing }) {
+function PickupRow({ listing }) {
   return listing.priceCents === 0 ? (
-    <Notice tone="success" icon="gift-outline" message="Free to a neighbor. Arrange pickup by message." />
+    <ItemRow
+      icon="gift-outline"
+      tone="success"
+      title="Free to a neighbor"
+      subtitle="Arrange pickup by message"
+    />
   ) : (
-    <Notice
-      tone="primary"
+    <ItemRow
       icon="handshake-outline"
-      message="Neighbors pay each other at pickup. Fanlight does not handle payment."
+      title="Payment at pickup"
+      subtitle="Between neighbors, not through the app"
     />
   );
 }
@@ -63,14 +69,18 @@ function ListingDetails({ listing, onRefresh }) {
       {listing.hidden && <UnderReviewNotice />}
       {listing.description !== '' && <AppText selectable>{listing.description}</AppText>}
       <Divider />
-      <Byline person={listing.seller} detail="Seller" />
-      {listing.status === 'active' && !listing.hidden && <HandoverNotice listing={listing} />}
+      <View>
+        <Byline person={listing.seller} detail="Seller" />
+        {listing.status === 'active' && !listing.hidden && <PickupRow listing={listing} />}
+      </View>
     </HeroScreen>
   );
 }
 
 export function ListingScreen({ route }) {
   const query = useCachedQuery(listingApi.endpoints.getListing, route.params.id);
+  // The item can be sold while the buyer is in its thread.
+  useRefetchOnFocus(query, { staleAfterMs: 0 });
   return (
     <QueryScreen title="Listing" query={query}>
       {(listing) => <ListingDetails listing={listing} onRefresh={query.refetch} />}

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse, buildPage } from '../../../test/fakeBackend';
 import { buildListing } from '../../../test/listingFixtures';
-import { fillField, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
+import { fillField, openScreen, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
 import { RESIDENT } from '../../../test/userFixtures';
 
 const LISTING = buildListing();
@@ -17,7 +17,11 @@ function renderListing(listing, routes) {
 
 describe('MarketplaceScreen', () => {
   function renderMarketplace(response) {
-    return renderApp({ screenName: 'Tabs', params: { screen: 'Marketplace' }, routes: { 'GET /listings': response } });
+    return renderApp({
+      screenName: 'Tabs',
+      params: { screen: 'Marketplace' },
+      routes: { 'GET /listings': response },
+    });
   }
 
   it('shows a price of 0 as Free', async () => {
@@ -68,6 +72,28 @@ describe('ListingScreen', () => {
     expect(screen.queryByText('Message seller')).toBeNull();
   });
 
+  it('shows a sale that happened while another screen covered it', async () => {
+    const { backend } = await renderListing(LISTING);
+    await screen.findByText('Message seller');
+    openScreen('PostForm');
+    backend.setRoute('GET /listings/listing-1', buildListing({ status: 'sold' }));
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('This item has been sold.')).toBeVisible();
+  });
+
+  it('shows a sale after Message seller is refused', async () => {
+    const refusal = buildErrorResponse(409, { code: 'listing_sold', message: 'Already sold.' });
+    const { backend } = await renderListing(LISTING, { 'POST /conversations': refusal });
+    await screen.findByText('Message seller');
+    backend.setRoute('GET /listings/listing-1', buildListing({ status: 'sold' }));
+
+    await pressButton('Message seller');
+
+    expect(await screen.findByText('This item has been sold.')).toBeVisible();
+  });
+
   it('opens the viewer at the pressed photo', async () => {
     await renderListing(buildListing({ photoUrls: ['/uploads/1/full', '/uploads/2/full'] }));
 
@@ -78,7 +104,9 @@ describe('ListingScreen', () => {
 
   it('offers to relist after the seller marks it sold', async () => {
     const soldListing = { ...OWN_LISTING, status: 'sold' };
-    const { backend } = await renderListing(OWN_LISTING, { 'POST /listings/listing-1/mark-sold': soldListing });
+    const { backend } = await renderListing(OWN_LISTING, {
+      'POST /listings/listing-1/mark-sold': soldListing,
+    });
     await pressButton('Mark as sold');
     backend.setRoute('GET /listings/listing-1', soldListing);
 
@@ -88,7 +116,10 @@ describe('ListingScreen', () => {
   });
 
   it('relists a sold listing', async () => {
-    await renderListing({ ...OWN_LISTING, status: 'sold' }, { 'POST /listings/listing-1/relist': OWN_LISTING });
+    await renderListing(
+      { ...OWN_LISTING, status: 'sold' },
+      { 'POST /listings/listing-1/relist': OWN_LISTING },
+    );
 
     await pressButton('List again');
 
@@ -146,7 +177,12 @@ describe('ListingFormScreen', () => {
   });
 
   it('sends the stored values that an edit leaves unchanged', async () => {
-    const listing = { ...OWN_LISTING, priceCents: 1250, photoIds: ['photo-1'], thumbnailUrls: ['/uploads/1/thumbnail'] };
+    const listing = {
+      ...OWN_LISTING,
+      priceCents: 1250,
+      photoIds: ['photo-1'],
+      thumbnailUrls: ['/uploads/1/thumbnail'],
+    };
     const { backend } = await renderListing(listing, { 'PATCH /listings/listing-1': listing });
     await pressButton('Listing options');
     await pressButton('Edit listing');

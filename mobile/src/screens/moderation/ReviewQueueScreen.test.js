@@ -29,7 +29,11 @@ const VISIBLE_LISTING = {
 };
 
 function renderQueue(target, routes) {
-  return renderApp({ user: MANAGER, screenName: 'Reports', routes: { 'GET /reports': buildPage([target]), ...routes } });
+  return renderApp({
+    user: MANAGER,
+    screenName: 'Reports',
+    routes: { 'GET /reports': buildPage([target]), ...routes },
+  });
 }
 
 describe('ReviewQueueScreen', () => {

@@ -74,7 +74,11 @@ describe('a like', () => {
   });
 
   it('re-renders only the liked row', async () => {
-    const posts = [POST, buildPost({ id: 'post-2', likeCount: 7 }), buildPost({ id: 'post-3', likeCount: 0 })];
+    const posts = [
+      POST,
+      buildPost({ id: 'post-2', likeCount: 7 }),
+      buildPost({ id: 'post-3', likeCount: 0 }),
+    ];
     await renderFeed({ posts, routes: { 'PUT /posts/post-2/like': stallResponse } });
     await screen.findByLabelText('Like, 0 likes');
     PostPanel.mockClear();

@@ -11,7 +11,7 @@ const SELECT_VISIBLE_LISTINGS = `
   JOIN user_summaries sellers ON sellers.id = listings.seller_id
   WHERE listings.status <> 'removed'
     AND (NOT listings.hidden OR listings.seller_id = $1 OR $2)
-    AND EXISTS (SELECT FROM users WHERE users.id = listings.seller_id AND users.status = 'active')
+    AND (SELECT users.status FROM users WHERE users.id = listings.seller_id) = 'active'
     AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = listings.seller_id)`;
 
 // One statement for each filter, so that each is planned with its own index.

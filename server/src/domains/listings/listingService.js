@@ -1,6 +1,7 @@
 import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ForbiddenError, NotFoundError } from '../../errors.js';
+import { deleteTargetNotifications } from '../notifications/notificationService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
 import { signPhotoUrl, signThumbnailUrl } from '../uploads/photoUrls.js';
@@ -87,10 +88,11 @@ export function setListingStatus(context, user, listingId, status) {
   });
 }
 
-/** Removes a listing that the caller has locked, and releases its photos. */
+/** Removes a listing that the caller has locked, with its photos and notifications. */
 export async function removeListing(transaction, { id, photoIds }) {
   await listingQueries.markListingRemoved(transaction, id);
   await detachUploads(transaction, photoIds);
+  await deleteTargetNotifications(transaction, id);
 }
 
 export function deleteOwnListing({ pool }, user, listingId) {

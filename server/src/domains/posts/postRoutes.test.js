@@ -3,6 +3,7 @@ import { MAX_POST_LENGTH } from '@fanlight/contracts/posts';
 import { describe, expect, it } from 'vitest';
 import { getReferenceCount } from '../../../test/moderationFixtures.js';
 import { createComment, createPost } from '../../../test/postFixtures.js';
+import { listNotifications } from '../../../test/storedRecords.js';
 import { advanceClock, getContext, getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
 import { createUpload } from '../../../test/uploadFixtures.js';
 import { createResident } from '../../../test/userFixtures.js';
@@ -99,6 +100,16 @@ describe('DELETE /posts/:id', () => {
     await author.client.delete(`/posts/${post.id}`);
 
     expect((await author.client.get(`/posts/${post.id}`)).status).toBe(404);
+  });
+
+  it('deletes the notifications that lead to the post', async () => {
+    const author = await createResident();
+    const post = await createPost(author);
+    await createComment(await createResident(), post);
+
+    await author.client.delete(`/posts/${post.id}`);
+
+    expect(await listNotifications(author)).toEqual([]);
   });
 
   it('releases the images', async () => {

@@ -1,6 +1,7 @@
 import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ForbiddenError, NotFoundError } from '../../errors.js';
+import { deleteTargetNotifications } from '../notifications/notificationService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
 import { signPhotoUrl, signThumbnailUrl } from '../uploads/photoUrls.js';
@@ -55,10 +56,11 @@ export function createPost(context, user, { text, imageIds }) {
   });
 }
 
-/** Deletes a post that the caller has locked, with its likes, comments and reports. */
+/** Deletes a post that the caller has locked, with its likes, comments, reports and notifications. */
 export async function removePost(transaction, postId) {
   const { imageIds } = await postQueries.deletePost(transaction, postId);
   await detachUploads(transaction, imageIds);
+  await deleteTargetNotifications(transaction, postId);
 }
 
 export function deleteOwnPost({ pool }, user, postId) {

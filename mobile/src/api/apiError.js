@@ -40,7 +40,10 @@ export function normalizeError(error) {
   if (error.status !== undefined) {
     return error;
   }
-  captureException(error);
+  // RTK Query aborts the writes in flight when its state is reset, as at sign-out.
+  if (error.name !== 'AbortError') {
+    captureException(error);
+  }
   return UNEXPECTED_ERROR;
 }
 

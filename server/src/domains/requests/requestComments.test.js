@@ -64,6 +64,17 @@ describe('POST /requests/:id/comments', () => {
     expect(await listNotifications(request.assignee)).toEqual([]);
   });
 
+  it('notifies all staff when the assignee is suspended', async () => {
+    const { resident, staff, request } = await setUpRequest({ status: 'in_progress' });
+    await getContext().pool.query(`UPDATE users SET status = 'suspended' WHERE id = $1`, [
+      request.assigneeId,
+    ]);
+
+    await postComment(resident, request, 'Any news?');
+
+    expect(await listNotifications(staff)).toMatchObject([{ body: 'Any news?' }]);
+  });
+
   it('returns 404 to a neighbor', async () => {
     const { request } = await setUpRequest();
 

@@ -1,7 +1,7 @@
-import { hasStaffAccess } from '@fanlight/contracts/roles';
 import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
 import { getUserRoom, STAFF_ROOM } from '../../realtime/rooms.js';
 import { notifyRoles, notifyUsers } from '../notifications/notificationService.js';
+import { isActiveStaffMember } from './requestUserQueries.js';
 
 const STAFF_ROLES = ['staff', 'manager'];
 
@@ -23,13 +23,10 @@ function buildContent({ request, actor, title, body = request.description }) {
   };
 }
 
-/** An assignee who has since become a resident may no longer see the request. */
-function hasStaffAssignee(request) {
-  return request.assignee !== null && hasStaffAccess(request.assignee);
-}
-
-function listParticipantIds(request) {
-  return hasStaffAssignee(request) ? [request.residentId, request.assigneeId] : [request.residentId];
+/** Returns the resident and the assignee, unless the assignee has since been suspended or left the staff. */
+async function listParticipantIds(transaction, { residentId, assigneeId }) {
+  const hasActiveAssignee = assigneeId !== null && (await isActiveStaffMember(transaction, assigneeId));
+  return hasActiveAssignee ? [residentId, assigneeId] : [residentId];
 }
 
 function emitStatus({ realtime }, transaction, { id, number, status, residentId }) {
@@ -54,15 +51,11 @@ export async function announceNewRequest(context, transaction, { request, actor 
   }
 }
 
-export function announceStatusChange(context, transaction, { request, actor }) {
+export async function announceStatusChange(context, transaction, { request, actor }) {
   emitStatus(context, transaction, request);
   const title = `Request #${request.number} ${PHRASES_BY_STATUS[request.status]}`;
-  return notifyUsers(
-    context,
-    transaction,
-    listParticipantIds(request),
-    buildContent({ request, actor, title }),
-  );
+  const participantIds = await listParticipantIds(transaction, request);
+  await notifyUsers(context, transaction, participantIds, buildContent({ request, actor, title }));
 }
 
 export async function announceAssignment(context, transaction, { request, actor }) {
@@ -73,12 +66,14 @@ export async function announceAssignment(context, transaction, { request, actor 
   }
 }
 
-export function announceComment(context, transaction, { request, actor, text }) {
+export async function announceComment(context, transaction, { request, actor, text }) {
   const title = `${actor.name} commented on request #${request.number}`;
   const content = buildContent({ request, actor, title, body: text });
-  // With no assignee, the resident's comment would otherwise reach no one.
-  if (actor.id === request.residentId && !hasStaffAssignee(request)) {
-    return notifyRoles(context, transaction, STAFF_ROLES, content);
+  const participantIds = await listParticipantIds(transaction, request);
+  if (participantIds.some((userId) => userId !== actor.id)) {
+    await notifyUsers(context, transaction, participantIds, content);
+  } else {
+    // With no assignee, the resident's comment would otherwise reach no one.
+    await notifyRoles(context, transaction, STAFF_ROLES, content);
   }
-  return notifyUsers(context, transaction, listParticipantIds(request), content);
 }

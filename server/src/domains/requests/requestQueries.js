@@ -5,7 +5,7 @@ import {
   TIME_ASCENDING,
   TIME_DESCENDING,
 } from '../../db/pagination.js';
-import { executeStatement, queryRow, queryRows } from '../../db/query.js';
+import { executeStatement, queryRow } from '../../db/query.js';
 
 const SELECT_REQUESTS = `
   SELECT requests.id, requests.number, requests.resident_id, requests.unit_id, requests.created_by,
@@ -147,25 +147,4 @@ export function updateRequestAssignee(database, { requestId, assigneeId }) {
     requestId,
     assigneeId,
   ]);
-}
-
-/** Blocks a concurrent suspension, role change or move of the user until the transaction ends. */
-export function findActiveUserForShare(transaction, userId) {
-  return queryRow(
-    transaction,
-    `SELECT id, role, unit_id FROM users WHERE id = $1 AND status = 'active' FOR SHARE`,
-    [userId],
-  );
-}
-
-export function listAssignees(database) {
-  return queryRows(
-    database,
-    `SELECT users.id, users.name, users.role, count(requests.assignee_id)::integer AS open_request_count
-     FROM users
-     LEFT JOIN service_requests requests ON requests.assignee_id = users.id AND requests.closed_at IS NULL
-     WHERE users.status = 'active' AND users.role IN ('staff', 'manager')
-     GROUP BY users.id
-     ORDER BY users.name, users.id`,
-  );
 }

@@ -10,6 +10,7 @@ import * as activityQueries from './requestActivityQueries.js';
 import { announceComment, announceNewRequest } from './requestNotifications.js';
 import * as requestQueries from './requestQueries.js';
 import { serializeComment, serializeRequest } from './requestSerializers.js';
+import { findActiveUserForShare } from './requestUserQueries.js';
 
 export function assertRequestVisible(request, user) {
   if (!request || (request.residentId !== user.id && !hasStaffAccess(user))) {
@@ -79,7 +80,7 @@ async function lockResident(transaction, user, residentId) {
   if (!hasStaffAccess(user)) {
     throw new ForbiddenError();
   }
-  const resident = await requestQueries.findActiveUserForShare(transaction, residentId);
+  const resident = await findActiveUserForShare(transaction, residentId);
   if (!resident) {
     throw new ValidationError({ residentId: 'Choose a current resident.' });
   }

@@ -5,7 +5,7 @@ import { fetchRequest, postRequestStatus, setUpRequest } from '../../../test/req
 import { connectSocket, flushSocketEvents, recordEvents } from '../../../test/socketFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
 import { setUpTestServer } from '../../../test/testServer.js';
-import { createManager, createResident, createStaff } from '../../../test/userFixtures.js';
+import { createManager, createResident } from '../../../test/userFixtures.js';
 
 setUpTestServer();
 

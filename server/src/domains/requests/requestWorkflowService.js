@@ -8,6 +8,7 @@ import { insertHistoryEntry } from './requestActivityQueries.js';
 import { announceAssignment, announceStatusChange } from './requestNotifications.js';
 import * as requestQueries from './requestQueries.js';
 import { assertRequestVisible, loadRequestDetails } from './requestService.js';
+import * as userQueries from './requestUserQueries.js';
 
 const REFUSALS_BY_CURRENT_STATUS = {
   submitted: 'Work on this request has not started yet.',
@@ -52,11 +53,11 @@ export function changeRequestStatus(context, user, requestId, { status }) {
 }
 
 export async function listAssignees({ pool }) {
-  return { items: await requestQueries.listAssignees(pool), nextCursor: null };
+  return { items: await userQueries.listAssignees(pool), nextCursor: null };
 }
 
 async function lockAssignee(transaction, assigneeId) {
-  const assignee = await requestQueries.findActiveUserForShare(transaction, assigneeId);
+  const assignee = await userQueries.findActiveUserForShare(transaction, assigneeId);
   if (!assignee || !hasStaffAccess(assignee)) {
     throw new ValidationError({ assigneeId: 'Choose a current staff member.' });
   }

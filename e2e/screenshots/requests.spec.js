@@ -66,6 +66,7 @@ test('request form', async ({ openApp }) => {
   const page = await openApp('maya');
   await openScreen(page, 'RequestForm');
   await captureScreen(page, 'requests/form', { readyText: 'Send request', includeNarrow: true });
+  await page.getByRole('radio', { name: 'Plumbing' }).click();
   await page.getByRole('radio', { name: 'Urgent' }).click();
   await pressButton(page, 'Send request');
   await captureScreen(page, 'requests/form-urgent-invalid', { readyText: 'Describe the problem.' });
@@ -93,7 +94,7 @@ test('request queue', async ({ openApp }) => {
   await openRequests(page);
   await captureScreen(page, 'requests/queue', { readyText: TAP_DESCRIPTION, includeNarrow: true });
   await pressTab(page, 'Completed');
-  await captureScreen(page, 'requests/queue-completed', { readyText: 'Latest first' });
+  await captureScreen(page, 'requests/queue-completed', { readyText: 'Recently closed' });
   await pressButton(page, 'New request');
   await captureScreen(page, 'requests/staff-form', { readyText: 'Send request' });
 });
@@ -111,7 +112,7 @@ test('request with long names', async ({ openApp, backend }) => {
   const page = await openApp('dana');
   await openRequests(page);
   await pressTab(page, 'On hold');
-  await captureScreen(page, 'requests/queue-long-name', { readyText: 'Oldest first' });
+  await captureScreen(page, 'requests/queue-long-name', { readyText: 'Normal priority' });
   await openRequest(page, 1004);
   await captureScreen(page, 'requests/staff-long-name', { readyText: 'Resume', includeNarrow: true });
 });

@@ -16,7 +16,7 @@ function UrgentNotice() {
   return (
     <Notice
       tone="warning"
-      message="If it can’t wait, tell the desk too. For fire or gas, call emergency services."
+      message="Can’t wait? Tell the desk too. For fire or a gas leak, call emergency services first."
       action={deskPhone && { label: 'Call the desk', onPress: () => callPhoneNumber(deskPhone) }}
     />
   );

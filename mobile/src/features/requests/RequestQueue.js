@@ -45,9 +45,9 @@ function getSectionTitle(item) {
     return 'Not sent yet';
   }
   if (isClosedStatus(item.status)) {
-    return 'Latest first';
+    return 'Recently closed';
   }
-  return item.priority === 'urgent' ? 'Urgent' : 'Oldest first';
+  return item.priority === 'urgent' ? 'Urgent' : 'Normal priority';
 }
 
 export function RequestQueue({ createAction }) {
@@ -84,5 +84,5 @@ export function RequestQueue({ createAction }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+  filters: { paddingTop: spacing.sm, paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
 });

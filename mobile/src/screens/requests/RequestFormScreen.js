@@ -1,11 +1,6 @@
-import {
-  MAX_REQUEST_PHOTO_COUNT,
-  REQUEST_CATEGORIES,
-  requestDetailsSchema,
-} from '@fanlight/contracts/requests';
+import { MAX_REQUEST_PHOTO_COUNT, requestDetailsSchema } from '@fanlight/contracts/requests';
 import { hasStaffAccess } from '@fanlight/contracts/roles';
 import { useDispatch } from 'react-redux';
-import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { TextField } from '../../components/forms/TextField';
@@ -13,13 +8,11 @@ import { announceSuccess } from '../../components/toasts';
 import { enqueueOutboxItem } from '../../features/outbox/outboxThunks';
 import { PhotoField } from '../../features/photos/PhotoField';
 import { PriorityField } from '../../features/requests/PriorityField';
-import { REQUEST_CATEGORY_LABELS } from '../../features/requests/requestLabels';
+import { RequestCategoryField } from '../../features/requests/RequestCategoryField';
 import { useCurrentUser } from '../../features/session/sessionSlice';
 import { ResidentField } from '../../features/users/ResidentField';
 import { useIsOffline } from '../../hooks/useAppContext';
 import { useSaveForm } from '../../hooks/useSaveForm';
-
-const CATEGORY_OPTIONS = REQUEST_CATEGORIES.map((value) => ({ value, ...REQUEST_CATEGORY_LABELS[value] }));
 
 const DEFAULT_VALUES = {
   residentId: null,
@@ -57,7 +50,7 @@ export function RequestFormScreen({ navigation }) {
       {isStaff && (
         <ResidentField form={form} label="Resident" hint="Leave empty to file it in your own name." />
       )}
-      <ChoiceField form={form} name="category" label="What needs fixing?" options={CATEGORY_OPTIONS} />
+      <RequestCategoryField form={form} label="What needs fixing?" />
       <TextField
         multiline
         form={form}

@@ -59,6 +59,7 @@ export function VendorFormScreen({ navigation, route }) {
         name="promoCode"
         label="Promo code"
         icon="ticket-confirmation-outline"
+        placeholder="A code that residents can copy"
         autoCapitalize="characters"
         autoCorrect={false}
         nextField="contactUrl"

@@ -71,5 +71,5 @@ export function VendorsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+  filters: { paddingTop: spacing.sm, paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
 });

@@ -49,7 +49,7 @@ export function PartyArtwork() {
       <Path d="M105 184a90 90 0 0 1 180 0z" fill={lightAmber} />
       <Path d="M0 33q195 48 390 0" fill="none" stroke={brown} strokeWidth={2} />
       {PENNANTS.map(({ x, y, angle, fill }) => (
-        <Path key={x} d="M-13 1h26L0 26z" transform={`translate(${x} ${y}) rotate(${angle})`} fill={fill} />
+        <Path key={x} d="M-13 0h26L0 26z" transform={`translate(${x} ${y}) rotate(${angle})`} fill={fill} />
       ))}
       <Balloon x={44} y={126} fill={amber} />
       <Balloon x={72} y={108} fill={orange} />

@@ -1,7 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildPage } from '../../../test/fakeBackend';
 import { fillField, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
 import { BUILDING, MANAGER } from '../../../test/userFixtures';
+
+const EMPTY_DESK = {
+  visitors: { expected: 0, checkedIn: 0 },
+  bookingCount: 0,
+  requests: { openCount: 0, urgentCount: 0, unassignedUrgentCount: 0 },
+  packageCount: 0,
+};
 
 describe('BuildingSettingsScreen', () => {
   function renderSettings(overrides) {
@@ -40,5 +47,44 @@ describe('BuildingSettingsScreen', () => {
     await pressButton('Save settings');
 
     expect(await screen.findByText('Enter the building’s name.')).toBeVisible();
+  });
+});
+
+describe('SetupChecklist', () => {
+  function renderChecklist() {
+    const management = {
+      approvals: { count: 0, oldestCreatedAt: null },
+      reports: { count: 0, hiddenCount: 0 },
+      setupChecklist: { building: true, units: false, staff: true, amenities: false, reader: false },
+    };
+    const routes = {
+      'GET /home': { updates: [], unreadNotificationCount: 0, personal: null, desk: EMPTY_DESK, management },
+      'GET /units': buildPage([]),
+      'DELETE /building/setup-checklist': {},
+    };
+    return renderApp({ user: MANAGER, routes });
+  }
+
+  it('counts the completed steps', async () => {
+    await renderChecklist();
+
+    expect(await screen.findByText('2 of 5 done')).toBeVisible();
+  });
+
+  it('opens the screen of a step', async () => {
+    await renderChecklist();
+
+    await pressButton('Add the units');
+
+    expect(await screen.findByText('No units yet')).toBeVisible();
+  });
+
+  it('is dismissed after confirmation', async () => {
+    const { backend } = await renderChecklist();
+
+    await pressButton('Hide');
+    await pressButton('Hide checklist');
+
+    await waitFor(() => expect(backend.listRequests('DELETE /building/setup-checklist')).toHaveLength(1));
   });
 });

@@ -8,13 +8,27 @@ import { assertPackageVisible, listRecipientIds, serializePackage } from './pack
 
 const NO_COLLECTION = { collectorId: null, collectorName: null, releasedBy: null, collectedAt: null };
 
+function buildNotification(parcel, content) {
+  return { category: 'packages', targetType: 'package', targetId: parcel.id, ...content };
+}
+
 function notifyRecipients(context, transaction, parcel, content) {
-  return notifyUsers(context, transaction, listRecipientIds(parcel), {
-    category: 'packages',
-    targetType: 'package',
-    targetId: parcel.id,
-    ...content,
+  return notifyUsers(context, transaction, listRecipientIds(parcel), buildNotification(parcel, content));
+}
+
+async function notifyCollection(context, transaction, parcel) {
+  const { carrier, collectorId, collectorName } = parcel;
+  const title = 'Package collected';
+  await notifyRecipients(context, transaction, parcel, {
+    title,
+    body: `${collectorName} collected your ${carrier} package.`,
+    actorId: collectorId,
   });
+  // A notification skips its actor, so the collector gets a receipt of their own.
+  if (collectorId) {
+    const receipt = buildNotification(parcel, { title, body: `You collected your ${carrier} package.` });
+    await notifyUsers(context, transaction, [collectorId], receipt);
+  }
 }
 
 async function lockWaitingPackage(transaction, user, packageId) {
@@ -58,11 +72,7 @@ export function recordCollection(context, user, packageId, { collectorId, collec
       collectedAt: context.clock.now(),
     });
     const parcel = await packageQueries.findPackageById(transaction, packageId);
-    await notifyRecipients(context, transaction, parcel, {
-      title: 'Package collected',
-      body: `${parcel.collectorName} collected your ${parcel.carrier} package.`,
-      actorId: collectorId,
-    });
+    await notifyCollection(context, transaction, parcel);
     return serializePackage(context, parcel);
   });
 }

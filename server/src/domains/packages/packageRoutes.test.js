@@ -176,6 +176,14 @@ describe('POST /packages/:id/collect', () => {
     );
   });
 
+  it('sends the collecting recipient a receipt', async () => {
+    await collectPackage(await createPackage(staff, resident));
+
+    expect(await listNotifications(resident)).toContainEqual(
+      expect.objectContaining({ body: 'You collected your UPS package.' }),
+    );
+  });
+
   it('returns 422 without a collector', async () => {
     const response = await collectPackage(await createPackage(staff, resident), {});
 

@@ -31,7 +31,9 @@ test('check 5: an urgent update is pushed to a resident and pinned on Updates', 
   await expect(getButton(residentPage, PUSH_LABEL)).toBeVisible();
   await backend.requestAs('dana', 'POST /updates', ROUTINE_UPDATE);
   const expectedOrder = ['Pinned', URGENT_UPDATE.title, 'Latest', ROUTINE_UPDATE.title];
-  await expect.poll(() => sortTextsFromTop(residentPage, expectedOrder)).toEqual(expectedOrder);
+  await expect(async () => {
+    expect(await sortTextsFromTop(residentPage, expectedOrder)).toEqual(expectedOrder);
+  }).toPass();
 });
 
 test('an update opened from its push counts as read', async ({ openApp, backend }) => {

@@ -13,7 +13,7 @@ export function buildUpdate(overrides = {}) {
     imageUrl: null,
     thumbnailUrl: null,
     isRead: true,
-    createdAt: new Date(),
+    createdAt: new Date().toISOString(),
     editedAt: null,
     ...overrides,
   };

@@ -44,6 +44,9 @@ async function deliverNotification(notification) {
 
 async function pollNotifications() {
   const token = await secureStore.getItem(TOKEN_STORAGE_KEY);
+  if (!token) {
+    return;
+  }
   const { data } = await pollClient.get(`${Constants.expoConfig.extra.apiUrl}/push/notifications`, {
     headers: { Authorization: `Bearer ${token}` },
   });

@@ -5,6 +5,7 @@ import { PackageRow } from '../packages/PackageRow';
 import { RequestRow } from '../requests/RequestRow';
 import { VisitorRow } from '../visitors/VisitorRow';
 import { HomeSection } from './HomeSection';
+import { LaterVisitorRow } from './LaterVisitorRow';
 import { useHomeNavigation } from './useHomeNavigation';
 
 const EMPTY_DAY_ROW = {
@@ -65,7 +66,7 @@ export function PersonalSections({ personal, dayTitle }) {
       {laterVisitors.length > 0 && (
         <HomeSection title="Upcoming visitors" listRouteName="Visitors">
           {laterVisitors.map((visitor) => (
-            <VisitorRow key={visitor.id} visitor={visitor} showsDay />
+            <LaterVisitorRow key={visitor.id} visitor={visitor} />
           ))}
         </HomeSection>
       )}

@@ -10,7 +10,7 @@ const NOTIFICATION_TARGETS = {
   poll: { section: { screen: 'Community', params: { screen: 'Polls' } }, cacheTags: ['Poll'] },
   post: { routeName: 'Post', cacheTags: ['Post', 'Comment'] },
   reports: { routeName: 'Reports', cacheTags: ['Report'] },
-  request: { routeName: 'Request', cacheTags: ['Request', 'Comment'] },
+  request: { routeName: 'Request', cacheTags: ['Request'] },
   update: { routeName: 'Update', cacheTags: ['Update'] },
   visitor: { routeName: 'VisitorPass', cacheTags: ['Visitor'] },
 };

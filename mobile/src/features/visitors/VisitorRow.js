@@ -7,13 +7,13 @@ import { formatDayAndTimeRange, formatTimeRange } from '../../utils/timeFormat';
 import { VisitorAvatar } from './VisitorAvatar';
 import { VISITOR_STATUS_PILLS, VISITOR_TYPE_LABELS } from './visitorLabels';
 
-/** A host's visitor. Set `showsDay` where no heading names the day. */
-export function VisitorRow({ visitor, showsDay = false }) {
+/** A host's visitor, under a heading that names the day. */
+export function VisitorRow({ visitor }) {
   const navigation = useNavigation();
   const { timeZone } = useBuilding();
   const { windowStart, windowEnd } = visitor;
   const formatWindow =
-    showsDay || differenceInHours(windowEnd, windowStart) >= 24 ? formatDayAndTimeRange : formatTimeRange;
+    differenceInHours(windowEnd, windowStart) < 24 ? formatTimeRange : formatDayAndTimeRange;
 
   return (
     <ItemRow

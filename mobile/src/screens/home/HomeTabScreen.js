@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/layout/OfflineBanner';
 import { SetupChecklist } from '../../features/building/SetupChecklist';
@@ -25,9 +26,11 @@ function HomeSections({ home: { updates, personal, desk, management } }) {
   );
 }
 
-export function HomeTabScreen() {
+export function HomeTabScreen({ navigation }) {
   const user = useCurrentUser();
   const query = useCachedQuery(homeApi.endpoints.getHome);
+  // Home stays mounted, and the building's counts change with no event to announce it.
+  useEffect(() => navigation.addListener('focus', query.refetch), [navigation, query.refetch]);
 
   return (
     <HomeFrame

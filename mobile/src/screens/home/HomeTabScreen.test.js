@@ -75,6 +75,16 @@ describe('for staff', () => {
     expect(await screen.findByRole('button', { name: 'Visitors: 17' })).toBeVisible();
   });
 
+  it('refetches the counts on a return to Home', async () => {
+    const { backend } = await renderHome(STAFF, { desk: EMPTY_DESK });
+    await pressButton('Visitors: 0');
+    backend.setRoute('GET /home', buildHome({ desk: { ...EMPTY_DESK, bookingCount: 4 } }));
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Bookings: 4' })).toBeVisible();
+  });
+
   it('says so when nothing needs attention', async () => {
     await renderHome(STAFF, { desk: EMPTY_DESK });
 

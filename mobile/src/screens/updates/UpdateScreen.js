@@ -1,10 +1,12 @@
 import { isManager } from '@fanlight/contracts/roles';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { QueryScreen } from '../../components/layout/QueryScreen';
+import { callPhoneNumber } from '../../components/links';
 import { StatusPill } from '../../components/StatusPill';
 import { Byline } from '../../features/people/Byline';
 import { useCurrentUser } from '../../features/session/sessionSlice';
@@ -31,9 +33,18 @@ function useReadReceipt(update) {
   }, [unreadId, isOffline, markUpdateRead]);
 }
 
-export function UpdateScreen({ navigation, route }) {
+function EditUpdateButton({ update }) {
+  const navigation = useNavigation();
+  return <Button label="Edit update" icon="pencil-outline" onPress={() => navigation.navigate('UpdateForm', { update })} />;
+}
+
+function CallDeskButton({ deskPhone }) {
+  return <Button label="Questions? Call the desk" icon="phone-outline" variant="tinted" onPress={() => callPhoneNumber(deskPhone)} />;
+}
+
+export function UpdateScreen({ route }) {
   const canManage = isManager(useCurrentUser());
-  const { timeZone } = useBuilding();
+  const { timeZone, deskPhone } = useBuilding();
   const query = useCachedQuery(updateApi.endpoints.getUpdate, route.params.id);
   useReadReceipt(query.data);
 
@@ -45,15 +56,7 @@ export function UpdateScreen({ navigation, route }) {
           hero={<UpdateHero update={update} />}
           heroHeight={HERO_HEIGHT}
           onRefresh={query.refetch}
-          footer={
-            canManage && (
-              <Button
-                label="Edit update"
-                icon="pencil-outline"
-                onPress={() => navigation.navigate('UpdateForm', { update })}
-              />
-            )
-          }
+          footer={canManage ? <EditUpdateButton update={update} /> : deskPhone && <CallDeskButton deskPhone={deskPhone} />}
         >
           {update.urgent && <StatusPill {...URGENT_PILL} icon="alert-outline" style={styles.pill} />}
           <AppText role="heading" variant="display">

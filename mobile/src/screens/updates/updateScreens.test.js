@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { setAppState } from '../../../test/fakeAppState';
 import { buildErrorResponse, buildPage } from '../../../test/fakeBackend';
 import { createFakeDeviceAdapters } from '../../../test/fakeDeviceAdapters';
@@ -78,6 +79,16 @@ describe('UpdateScreen', () => {
     await pressButton('Back');
 
     await waitFor(() => expect(screen.queryByText(/^New · /)).not.toBeOnTheScreen());
+  });
+
+  it('lets a resident call the desk', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    const routes = { 'GET /updates/update-1': buildUpdate() };
+    await renderApp({ screenName: 'Update', params: { id: 'update-1' }, routes });
+
+    await pressButton('Questions? Call the desk');
+
+    expect(openUrl).toHaveBeenCalledWith('tel:+12125550100');
   });
 
   it('shows a manager the read count', async () => {

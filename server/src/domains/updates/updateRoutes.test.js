@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { getReferenceCount } from '../../../test/moderationFixtures.js';
 import { muteCategory } from '../../../test/notificationFixtures.js';
 import { connectSocket, waitForEvent } from '../../../test/socketFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
-import { advanceClock, getContext, setUpTestServer } from '../../../test/testServer.js';
+import { advanceClock, setUpTestServer } from '../../../test/testServer.js';
 import { buildUpdateInput, createUpdate } from '../../../test/updateFixtures.js';
 import { createUpload } from '../../../test/uploadFixtures.js';
 import { createManager, createResident, createStaff } from '../../../test/userFixtures.js';
@@ -30,13 +31,6 @@ async function createUpdatesInOrder(inputs) {
 async function listTitles(query) {
   const response = await resident.client.get('/updates', query);
   return response.body.items.map((update) => update.title);
-}
-
-async function getReferenceCount(upload) {
-  const { rows } = await getContext().pool.query('SELECT reference_count FROM uploads WHERE id = $1', [
-    upload.id,
-  ]);
-  return rows[0].reference_count;
 }
 
 describe('POST /updates', () => {

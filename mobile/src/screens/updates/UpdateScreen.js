@@ -35,11 +35,24 @@ function useReadReceipt(update) {
 
 function EditUpdateButton({ update }) {
   const navigation = useNavigation();
-  return <Button label="Edit update" icon="pencil-outline" onPress={() => navigation.navigate('UpdateForm', { update })} />;
+  return (
+    <Button
+      label="Edit update"
+      icon="pencil-outline"
+      onPress={() => navigation.navigate('UpdateForm', { update })}
+    />
+  );
 }
 
 function CallDeskButton({ deskPhone }) {
-  return <Button label="Questions? Call the desk" icon="phone-outline" variant="tinted" onPress={() => callPhoneNumber(deskPhone)} />;
+  return (
+    <Button
+      label="Questions? Call the desk"
+      icon="phone-outline"
+      variant="tinted"
+      onPress={() => callPhoneNumber(deskPhone)}
+    />
+  );
 }
 
 export function UpdateScreen({ route }) {
@@ -56,7 +69,13 @@ export function UpdateScreen({ route }) {
           hero={<UpdateHero update={update} />}
           heroHeight={HERO_HEIGHT}
           onRefresh={query.refetch}
-          footer={canManage ? <EditUpdateButton update={update} /> : deskPhone && <CallDeskButton deskPhone={deskPhone} />}
+          footer={
+            canManage ? (
+              <EditUpdateButton update={update} />
+            ) : (
+              deskPhone && <CallDeskButton deskPhone={deskPhone} />
+            )
+          }
         >
           {update.urgent && <StatusPill {...URGENT_PILL} icon="alert-outline" style={styles.pill} />}
           <AppText role="heading" variant="display">

@@ -36,7 +36,8 @@ export function recordEvents(socket, eventName) {
 export async function flushSocketEvents(socket) {
   const { pool, realtime } = getContext();
   // The adapter publishes each event through the pool before it delivers it.
-  await vi.waitFor(() => expect(pool.totalCount - pool.idleCount).toBe(ADAPTER_LISTENER_COUNT), {
+  const countPoolUsers = () => pool.totalCount - pool.idleCount + pool.waitingCount;
+  await vi.waitFor(() => expect(countPoolUsers()).toBe(ADAPTER_LISTENER_COUNT), {
     interval: 5,
     timeout: 10_000,
   });

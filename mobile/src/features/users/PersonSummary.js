@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
-import { callPhoneNumber, openLink } from '../../components/links';
+import { callPhoneNumber } from '../../components/links';
 import { Panel } from '../../components/Panel';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { StatusPill } from '../../components/StatusPill';
 import { spacing } from '../../styles/tokens';
 import { AccountFacts } from '../accounts/AccountFacts';
+import { startEmail } from './startEmail';
 import { getAccountPill } from './userLabels';
 
 const ACTIVE_PILL = { label: 'Active', tone: 'success' };
@@ -34,7 +35,7 @@ export function PersonSummary({ user }) {
         {user.phone && (
           <ContactButton label="Call" icon="phone-outline" onPress={() => callPhoneNumber(user.phone)} />
         )}
-        <ContactButton label="Email" icon="email-outline" onPress={() => openLink(`mailto:${user.email}`)} />
+        <ContactButton label="Email" icon="email-outline" onPress={() => startEmail(user.email)} />
       </View>
       <Divider />
       <AccountFacts user={user} />

@@ -101,13 +101,13 @@ export function deleteRsvps(transaction, { eventIds, userId }) {
   );
 }
 
-/** Locks the events that the user is still going to, and returns their ids. */
+/** Locks the unfinished events that the user attends, and returns their ids. */
 export async function lockAttendedEvents(transaction, { userId, now }) {
   const events = await queryRows(
     transaction,
     `SELECT id
      FROM events
-     WHERE ends_at > $2 AND cancelled_at IS NULL AND id IN (SELECT event_id FROM event_rsvps WHERE user_id = $1)
+     WHERE ends_at > $2 AND id IN (SELECT event_id FROM event_rsvps WHERE user_id = $1)
      ORDER BY id
      FOR NO KEY UPDATE`,
     [userId, now],

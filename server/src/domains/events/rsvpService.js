@@ -53,7 +53,7 @@ export function withdrawRsvp(context, user, eventId) {
   });
 }
 
-/** Withdraws the user from every event that is still open, and returns the number of those events. */
+/** Withdraws the user from every event that has not ended, and returns the number of those events. */
 export async function withdrawFutureRsvps(context, transaction, userId) {
   const eventIds = await eventQueries.lockAttendedEvents(transaction, { userId, now: context.clock.now() });
   return deleteRsvps(context, transaction, { eventIds, userId });

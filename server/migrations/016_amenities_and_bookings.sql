@@ -55,3 +55,4 @@ CREATE TABLE bookings (
 CREATE INDEX bookings_amenity_index ON bookings (amenity_id, starts_at, id) WHERE status <> 'cancelled';
 CREATE INDEX bookings_time_index ON bookings (starts_at, id) WHERE status <> 'cancelled';
 CREATE INDEX bookings_user_index ON bookings (user_id, starts_at, id);
+CREATE INDEX bookings_unconfirmed_index ON bookings (user_id, starts_at, id) WHERE status <> 'confirmed';

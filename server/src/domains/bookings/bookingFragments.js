@@ -1,5 +1,7 @@
 // SQL shared by this domain's query files. In every fragment, $1 is the current time.
 
+export const MAX_DURATION = `interval '24 hours'`;
+
 const IS_EXPIRED_HOLD = `(bookings.status = 'pending_payment' AND bookings.hold_expires_at <= $1)`;
 
 /** Confirmed, or held and not yet expired. */
@@ -8,7 +10,7 @@ export const IS_ACTIVE = `(bookings.status <> 'cancelled' AND NOT ${IS_EXPIRED_H
 /** A booking lasts at most 24 hours, so the redundant bound on starts_at limits the index scan. */
 function buildEndsAfterCondition(placeholder) {
   return `bookings.ends_at > ${placeholder}
-          AND bookings.starts_at > ${placeholder}::timestamptz - interval '24 hours'`;
+          AND bookings.starts_at > ${placeholder}::timestamptz - ${MAX_DURATION}`;
 }
 
 export const IS_UPCOMING = `(${IS_ACTIVE} AND ${buildEndsAfterCondition('$1')})`;

@@ -81,6 +81,20 @@ describe('GET /bookings/day', () => {
     ]);
   });
 
+  it('continues from nextCursor', async () => {
+    const [resident, staff, amenity] = await Promise.all([createResident(), createStaff(), createAmenity()]);
+    await createAmenityBooking(resident, amenity);
+    const laterBooking = await createAmenityBooking(resident, amenity, getSlotStart('21:00'));
+    const firstPage = await staff.client.get('/bookings/day', { date: BOOKING_DATE, limit: 1 });
+
+    const response = await staff.client.get('/bookings/day', {
+      date: BOOKING_DATE,
+      cursor: firstPage.body.nextCursor,
+    });
+
+    expect(response.body.items).toMatchObject([{ id: laterBooking.id }]);
+  });
+
   it('returns 403 to a resident', async () => {
     const resident = await createResident();
 

@@ -48,7 +48,8 @@ export function listPeriodEntries(database, { period, page }) {
   return queryPage(
     database,
     `${SELECT_ENTRIES}
-     WHERE entries.created_at >= $1 AND entries.created_at < $2 AND (entries.created_at, entries.id) < ($3, $4)
+     WHERE entries.created_at >= $1 AND entries.created_at < $2
+       AND (entries.created_at, entries.id) < (least($3, $2), $4)
      ORDER BY entries.created_at DESC, entries.id DESC
      LIMIT $5`,
     [period.start, period.end],

@@ -51,14 +51,20 @@ async function createPendingRefund() {
   return { resident, booking: (await requestCancellation()).body };
 }
 
+function waitForRow(statement) {
+  const countRows = async () => (await getContext().pool.query(statement)).rowCount;
+  return vi.waitUntil(countRows, { timeout: 20_000 });
+}
+
 function waitForBlockedQuery() {
-  const countBlockedQueries = async () => {
-    const { rowCount } = await getContext().pool.query(
-      `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    );
-    return rowCount;
-  };
-  return vi.waitUntil(countBlockedQueries, { timeout: 20_000 });
+  return waitForRow(
+    `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+}
+
+/** The worker records a failure after `runQueuedJobs` resolves, and a locked job cannot be rescheduled. */
+function waitForJobRelease() {
+  return waitForRow('SELECT 1 FROM graphile_worker.jobs HAVING count(locked_at) = 0');
 }
 
 describe('POST /bookings/:id/pay', () => {
@@ -187,6 +193,7 @@ describe('refunds', () => {
     refundPayment.mockRejectedValueOnce(new Error('simulated gateway timeout'));
 
     await runQueuedJobs();
+    await waitForJobRelease();
     await runQueuedJobs();
 
     expect(await reloadBooking(resident, booking)).toMatchObject({ refundStatus: 'refunded' });

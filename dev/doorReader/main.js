@@ -9,7 +9,7 @@ import { sendApiRequest } from './apiRequest.js';
 import { createOnlineVerifier, createSyncedVerifier } from './verifiers.js';
 
 const SYNC_INTERVAL_MS = 60_000;
-const USAGE = 'Usage: npm run door-reader -- [--synced] [--url API_URL] [--token=READER_TOKEN]';
+const USAGE = 'Usage: npm run door-reader -- [--synced] [--url API_URL] [--token READER_TOKEN]';
 const OPTIONS = {
   synced: { type: 'boolean', default: false },
   url: { type: 'string', default: 'http://localhost:4000' },
@@ -30,14 +30,14 @@ async function enrollInDemoBuilding(serverUrl) {
   const { token } = await sendApiRequest({ serverUrl, token: accessToken }, '/readers', {
     name: 'Simulator',
   });
-  console.log(`Enrolled a reader in the demo building. Reuse it with --token=${token}`);
+  console.log(`Enrolled a reader in the demo building. Reuse it with --token ${token}`);
   return token;
 }
 
 async function startSyncedVerifier(connection) {
   const verifier = createSyncedVerifier(connection, systemClock);
   await verifier.syncCards();
-  const logSyncFailure = (error) => console.warn(`Sync failed; using the previous keys. ${error.message}`);
+  const logSyncFailure = (error) => console.warn(`Sync failed: ${error.message}`);
   setInterval(() => verifier.syncCards().catch(logSyncFailure), SYNC_INTERVAL_MS).unref();
   return verifier;
 }

@@ -19,7 +19,7 @@ const CATEGORY_OPTIONS = [
 const NO_ENTRIES = {
   artwork: <AuditArtwork />,
   title: 'Nothing recorded yet',
-  hint: 'What managers and staff do is kept here for good.',
+  hint: 'What managers and staff do is listed here.',
 };
 
 function renderEntry(entry) {

@@ -1,10 +1,13 @@
+import { randomBytes } from 'node:crypto';
 import { ERROR_CODES } from '@fanlight/contracts/errorCodes';
 import { runInTransaction } from '../../db/transaction.js';
 import { NotFoundError, UnauthenticatedError } from '../../errors.js';
-import { generateToken, hashToken } from '../../secrets.js';
+import { hashToken } from '../../secrets.js';
 import { recordAuditEntry } from '../audit/auditService.js';
 import { listActiveCredentials } from '../keycards/keyCardService.js';
 import * as readerQueries from './readerQueries.js';
+
+const TOKEN_BYTE_COUNT = 24;
 
 export class InvalidReaderTokenError extends UnauthenticatedError {
   constructor() {
@@ -27,7 +30,8 @@ export function listReaders({ pool }, page) {
 
 /** Only the token's hash is stored, so this result is the one chance to read `token`. */
 export function enrollReader(context, manager, { name }) {
-  const token = generateToken();
+  // Hexadecimal, because an installer may type it and base64 has characters that look alike.
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('hex');
   return runInTransaction(context.pool, async (transaction) => {
     const reader = await readerQueries.insertReader(transaction, {
       name,

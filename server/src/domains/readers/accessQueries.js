@@ -1,6 +1,22 @@
 import { ID_TIEBREAK, queryPage, TIME_DESCENDING } from '../../db/pagination.js';
 import { executeStatement, queryRow } from '../../db/query.js';
 
+const SELECT_EVENTS = `
+  SELECT access_events.id, access_events.created_at,
+         access_events.refusal_reason IS NULL AS granted, access_events.refusal_reason AS reason,
+         access_events.reader_id, readers.name AS reader_name, staff.name AS scanned_by_name,
+         (SELECT summary FROM user_summaries WHERE id = holders.id) AS holder, units.label AS unit_label
+  FROM access_events
+  LEFT JOIN readers ON readers.id = access_events.reader_id
+  LEFT JOIN users staff ON staff.id = access_events.scanned_by
+  LEFT JOIN users holders ON holders.id = access_events.holder_id
+  LEFT JOIN units ON units.id = holders.unit_id`;
+
+// $1 is `all` or `refused`.
+const MATCHES_RESULT = `($1 = 'all' OR access_events.refusal_reason IS NOT NULL)`;
+
+const LATEST_FIRST = { createdAt: TIME_DESCENDING, id: ID_TIEBREAK };
+
 /** Authenticates a reader and reads a card in one round trip. The card's columns are null if there is none. */
 export function findReaderWithCard(database, { tokenHash, cardId }) {
   return queryRow(
@@ -37,29 +53,40 @@ export function insertAccessEvent(database, { readerId, scannedBy, holderId, rea
   );
 }
 
-export function listAccessEvents(database, { result, search, page }) {
+export function listAccessEvents(database, { result, page }) {
   return queryPage(
     database,
-    `SELECT access_events.id, access_events.created_at,
-            access_events.refusal_reason IS NULL AS granted, access_events.refusal_reason AS reason,
-            access_events.reader_id, readers.name AS reader_name, staff.name AS scanned_by_name,
-            (SELECT summary FROM user_summaries WHERE id = holders.id) AS holder, units.label AS unit_label
-     FROM access_events
-     LEFT JOIN readers ON readers.id = access_events.reader_id
-     LEFT JOIN users staff ON staff.id = access_events.scanned_by
-     LEFT JOIN users holders ON holders.id = access_events.holder_id
-     LEFT JOIN units ON units.id = holders.unit_id
-     WHERE ($1 = 'all' OR access_events.refusal_reason IS NOT NULL)
-       AND ($2 = '' OR access_events.holder_id = ANY (ARRAY(
-         SELECT users.id
-         FROM users
-         LEFT JOIN units ON units.id = users.unit_id
-         WHERE contains_search_text(users.name, $2) OR contains_search_text(units.label, $2)
-       )))
-       AND (access_events.created_at, access_events.id) < ($3, $4)
+    `${SELECT_EVENTS}
+     WHERE ${MATCHES_RESULT} AND (access_events.created_at, access_events.id) < ($2, $3)
      ORDER BY access_events.created_at DESC, access_events.id DESC
-     LIMIT $5`,
+     LIMIT $4`,
+    [result],
+    { keyset: LATEST_FIRST, page },
+  );
+}
+
+/** Reads one page for each matching holder, so a holder with few events causes no scan of the whole log. */
+export function searchAccessEvents(database, { result, search, page }) {
+  return queryPage(
+    database,
+    `${SELECT_EVENTS}
+     WHERE access_events.id IN (
+       SELECT holder_events.id
+       FROM users
+       LEFT JOIN units ON units.id = users.unit_id
+       CROSS JOIN LATERAL (
+         SELECT id, created_at
+         FROM access_events
+         WHERE holder_id = users.id AND ${MATCHES_RESULT} AND (created_at, id) < ($3, $4)
+         ORDER BY created_at DESC, id DESC
+         LIMIT $5
+       ) holder_events
+       WHERE contains_search_text(users.name, $2) OR contains_search_text(units.label, $2)
+       ORDER BY holder_events.created_at DESC, holder_events.id DESC
+       LIMIT $5
+     )
+     ORDER BY access_events.created_at DESC, access_events.id DESC`,
     [result, search],
-    { keyset: { createdAt: TIME_DESCENDING, id: ID_TIEBREAK }, page },
+    { keyset: LATEST_FIRST, page },
   );
 }

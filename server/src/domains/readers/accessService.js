@@ -33,7 +33,9 @@ export async function verifyStaffScan(context, user, payloadText) {
 }
 
 export async function listAccessEvents(context, { result, search, ...page }) {
-  const eventPage = await accessQueries.listAccessEvents(context.pool, { result, search, page });
+  const eventPage = search
+    ? await accessQueries.searchAccessEvents(context.pool, { result, search, page })
+    : await accessQueries.listAccessEvents(context.pool, { result, page });
   return mapPage(eventPage, ({ holder, unitLabel, ...event }) => ({
     ...event,
     holder: serializeCardHolder(context, holder, unitLabel),

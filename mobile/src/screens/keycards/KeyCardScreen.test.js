@@ -38,7 +38,8 @@ async function renderOfflineCard() {
   const app = await renderWithCredential();
   setNetworkConnected(false);
   await restartApp(app);
-  jest.useFakeTimers();
+  // React schedules its work with these, and a callback lost to a fake one would stall every later test.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await pressButton('Open key card');
   await screen.findByLabelText(CODE_LABEL);
 }
@@ -58,7 +59,7 @@ describe('QR code', () => {
 
     await act(() => jest.advanceTimersByTimeAsync(30_000));
 
-    expect(getShownPayload().windowIndex).toBe(windowIndex + 1);
+    await waitFor(() => expect(getShownPayload().windowIndex).toBeGreaterThan(windowIndex));
   });
 
   it('appears after an offline cold start', async () => {

@@ -5,19 +5,25 @@ import { getContext, getServerUrl } from './testServer.js';
 const FLUSH_EVENT = 'test:flush';
 const ADAPTER_LISTENER_COUNT = 1;
 
-/** Resolves to a connected socket that closes with the test, or rejects with the handshake error. */
-export function connectSocket(user) {
+/** Resolves to a connected socket that the caller must close, or rejects with the handshake error. */
+export function openSocket(user) {
   const socket = io(getServerUrl(), {
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,
     auth: { token: user.getAccessToken?.() },
   });
-  onTestFinished(() => socket.close());
   return new Promise((resolve, reject) => {
     socket.once('connect', () => resolve(socket));
     socket.once('connect_error', reject);
   });
+}
+
+/** Opens a socket that closes with the test. */
+export async function connectSocket(user) {
+  const socket = await openSocket(user);
+  onTestFinished(() => socket.close());
+  return socket;
 }
 
 /** Resolves to the next payload of `eventName`. Call it before the action that emits. */

@@ -118,3 +118,20 @@ test('thread with a former resident', async ({ openApp, backend }) => {
     readyText: 'No problem, I’ll knock when I’m back.',
   });
 });
+
+test('thread without cached messages', async ({ openApp }) => {
+  const page = await openApp('maya');
+  await openMessages(page);
+  await getText(page, 'Roof garden crew').waitFor();
+  await setOffline(page, true);
+  await openThread(page, 'Priya Nair');
+  await captureScreen(page, 'messages/thread-offline', { readyText: 'No connection' });
+});
+
+test('unavailable thread', async ({ openApp }) => {
+  const page = await openApp('maya');
+  await openScreen(page, 'Thread', { id: crypto.randomUUID() });
+  await captureScreen(page, 'messages/thread-unavailable', {
+    readyText: 'This conversation is no longer available.',
+  });
+});

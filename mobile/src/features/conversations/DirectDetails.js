@@ -22,7 +22,7 @@ export function DirectDetails({ conversation: { peer, listing, closedReason } })
           icon="lock-outline"
           tone="success"
           title="Just the two of you"
-          subtitle="No one else sees this conversation in the app."
+          subtitle="No one else sees it in the app."
         />
         {closedReason === 'blocked' ? (
           <ItemRow

@@ -6,6 +6,8 @@ import { colors, spacing, tones } from '../../styles/tokens';
 import { OutboxStatus } from '../outbox/OutboxStatus';
 
 const AVATAR_SIZE = 32;
+/** How far a received bubble in a group is moved in by the avatar. */
+export const AVATAR_INDENT = AVATAR_SIZE + spacing.sm;
 const BUBBLE_RADIUS = 20;
 const TAIL_RADIUS = 6;
 

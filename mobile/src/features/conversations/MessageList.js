@@ -12,7 +12,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../styles/tokens';
 import { useCurrentUser } from '../session/sessionSlice';
 import { conversationApi } from './conversationApi';
-import { MessageBubble } from './MessageBubble';
+import { AVATAR_INDENT, MessageBubble } from './MessageBubble';
 import { MessagesArtwork } from './MessagesArtwork';
 import { buildThreadRows } from './threadRows';
 import { useQueuedMessages } from './useQueuedMessages';
@@ -35,7 +35,10 @@ function renderRow({ item: row }) {
   }
   if (row.type === 'timestamp') {
     return (
-      <Caption align={row.isOwn ? 'right' : 'left'} style={styles.timestamp}>
+      <Caption
+        align={row.isOwn ? 'right' : 'left'}
+        style={[styles.timestamp, row.isIndented && styles.indented]}
+      >
         {row.text}
       </Caption>
     );
@@ -127,4 +130,5 @@ const styles = StyleSheet.create({
   content: { paddingVertical: spacing.sm },
   day: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   timestamp: { paddingHorizontal: spacing.lg, paddingTop: 2, paddingBottom: spacing.xs },
+  indented: { marginLeft: AVATAR_INDENT },
 });

@@ -17,6 +17,7 @@ export function buildThreadRows({ messages, queuedItems, hasEarlierPage, isGroup
 
   orderedMessages.forEach(({ id, senderId, sender, text, sentAt }, index) => {
     const isOwn = senderId === userId;
+    const hasSender = isGroup && !isOwn;
     const startsDay = dayLabels[index] !== dayLabels[index - 1];
     const endsDay = dayLabels[index] !== dayLabels[index + 1];
     const startsRun = startsDay || senderId !== orderedMessages[index - 1].senderId;
@@ -30,7 +31,7 @@ export function buildThreadRows({ messages, queuedItems, hasEarlierPage, isGroup
       key: id,
       text,
       isOwn,
-      sender: isGroup && !isOwn ? sender : null,
+      sender: hasSender ? sender : null,
       startsRun,
     });
     if (
@@ -38,7 +39,7 @@ export function buildThreadRows({ messages, queuedItems, hasEarlierPage, isGroup
       differenceInMinutes(orderedMessages[index + 1].sentAt, sentAt) >= TIMESTAMP_INTERVAL_MINUTES
     ) {
       const caption = joinDetails(formatClockTime(sentAt, timeZone), isOwn && 'Sent');
-      rows.push({ type: 'timestamp', key: `timestamp-${id}`, text: caption, isOwn });
+      rows.push({ type: 'timestamp', key: `timestamp-${id}`, text: caption, isOwn, isIndented: hasSender });
     }
   });
 

@@ -33,7 +33,7 @@ export function useReadPositionUpdate(conversation, messages) {
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   const sequence = messages?.find((message) => message.senderId !== user.id)?.sequence ?? 0;
   const shouldSave =
-    isFocused && appState === 'active' && !isOffline && sequence > conversation.lastReadSequence;
+    isFocused && appState !== 'background' && !isOffline && sequence > conversation.lastReadSequence;
 
   useEffect(() => {
     if (shouldSave) {

@@ -7,7 +7,7 @@ import { colors } from '../../styles/tokens';
 import { formatCount, joinDetails } from '../../utils/textFormat';
 import { pollOptionStyles } from './pollOptionStyles';
 
-function ResultBar({ option, percentage, isChosen }) {
+function ResultBar({ option, percentage, isChosen, isHighlighted }) {
   const barPercentage = useSharedValue(percentage);
   const widthStyle = useAnimatedStyle(() => ({ width: `${barPercentage.get()}%` }));
   useEffect(() => barPercentage.set(withTiming(percentage)), [barPercentage, percentage]);
@@ -24,7 +24,7 @@ function ResultBar({ option, percentage, isChosen }) {
       style={[pollOptionStyles.option, isChosen && pollOptionStyles.chosenOption]}
     >
       <View style={StyleSheet.absoluteFill}>
-        <Animated.View style={[styles.bar, isChosen && styles.chosenBar, widthStyle]} />
+        <Animated.View style={[styles.bar, isHighlighted && styles.highlightedBar, widthStyle]} />
       </View>
       <AppText variant="bodyStrong" style={pollOptionStyles.text}>
         {option.text}
@@ -37,7 +37,9 @@ function ResultBar({ option, percentage, isChosen }) {
   );
 }
 
+/** Highlights the user's choice or, where this phone does not know one, the leading options. */
 export function PollResults({ poll: { options, totalVotes }, chosenOptionId }) {
+  const maxVoteCount = Math.max(...options.map((option) => option.votes));
   return (
     <View style={pollOptionStyles.list}>
       {options.map((option) => (
@@ -46,6 +48,7 @@ export function PollResults({ poll: { options, totalVotes }, chosenOptionId }) {
           option={option}
           percentage={totalVotes === 0 ? 0 : Math.round((100 * option.votes) / totalVotes)}
           isChosen={option.id === chosenOptionId}
+          isHighlighted={chosenOptionId ? option.id === chosenOptionId : option.votes === maxVoteCount}
         />
       ))}
     </View>
@@ -54,6 +57,6 @@ export function PollResults({ poll: { options, totalVotes }, chosenOptionId }) {
 
 const styles = StyleSheet.create({
   bar: { flex: 1, backgroundColor: colors.neutralFill },
-  chosenBar: { backgroundColor: colors.primarySoft },
+  highlightedBar: { backgroundColor: colors.primarySoft },
   percentage: { flexShrink: 0, marginLeft: 'auto' },
 });

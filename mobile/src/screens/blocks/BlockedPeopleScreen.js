@@ -1,7 +1,7 @@
-import { Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/lists/PagedList';
+import { Notice } from '../../components/Notice';
 import { blockApi } from '../../features/blocks/blockApi';
 import { ShieldArtwork } from '../../features/blocks/ShieldArtwork';
 import { useUnblockPerson } from '../../features/blocks/useBlockPerson';
@@ -40,16 +40,17 @@ export function BlockedPeopleScreen() {
         renderItem={renderBlock}
         header={
           list.items?.length > 0 && (
-            <Caption>
-              These people cannot message you, and you do not see their posts, comments, listings or group
-              messages.
-            </Caption>
+            <Notice
+              tone="primary"
+              icon="shield-check-outline"
+              message="These people cannot message you, and you do not see their posts, comments, listings or group messages."
+            />
           )
         }
         empty={{
           artwork: <ShieldArtwork />,
           title: 'No one is blocked',
-          hint: 'You can block someone from a conversation or a post.',
+          hint: 'People you block will be listed here.',
         }}
       />
     </Screen>

@@ -128,11 +128,12 @@ describe('receiving', () => {
     expect(screen.getByText('Text 4')).toBeVisible();
   });
 
-  it('loads the earlier page at the top of the list', async () => {
+  it('loads the earlier page on request', async () => {
     const listMessages = ({ query }) =>
       query.cursor ? buildPage([buildMessage(1)]) : buildPage([buildMessage(2)], { nextCursor: 'earlier' });
-
     await renderThread({ routes: { [MESSAGES_ROUTE]: listMessages } });
+
+    await pressButton('Load more');
 
     expect(await screen.findByText('Text 1')).toBeVisible();
   });

@@ -33,7 +33,10 @@ const CONVERSATION_COLUMNS = `
   conversations.id, conversations.type, conversations.name, conversations.listing_id,
   coalesce(members.last_message_at, conversations.created_at) AS last_message_at,
   members.unread_count, members.last_read_sequence, ${CLOSED_REASON} AS closed_reason,
-  (SELECT json_agg(user_id) FROM conversation_members WHERE conversation_id = conversations.id) AS member_ids,
+  CASE conversations.type
+    WHEN 'direct' THEN json_build_array(conversations.first_user_id, conversations.second_user_id)
+    ELSE (SELECT json_agg(user_id) FROM conversation_members WHERE conversation_id = conversations.id)
+  END AS member_ids,
   (SELECT summary FROM user_summaries WHERE id = peers.id) AS peer,
   CASE WHEN listings.id IS NOT NULL THEN
     json_build_object(

@@ -16,9 +16,18 @@ function serializeListingSummary(context, { photoId, ...listing }) {
   return { ...listing, thumbnailUrl: signThumbnailUrl(context, photoId) };
 }
 
-function serializeConversation(context, { totalUnreadCount, ...conversation }) {
+function serializeConversation(context, conversation) {
   return {
-    ...conversation,
+    id: conversation.id,
+    type: conversation.type,
+    name: conversation.name,
+    memberIds: conversation.memberIds,
+    listingId: conversation.listingId,
+    closedReason: conversation.closedReason,
+    lastMessage: conversation.lastMessage,
+    lastMessageAt: conversation.lastMessageAt,
+    lastReadSequence: conversation.lastReadSequence,
+    unreadCount: conversation.unreadCount,
     peer: serializeUserSummary(context, conversation.peer),
     listing: conversation.listing && serializeListingSummary(context, conversation.listing),
   };

@@ -6,8 +6,8 @@ const FLUSH_EVENT = 'test:flush';
 const ADAPTER_LISTENER_COUNT = 1;
 
 /** Resolves to a connected socket that the caller must close, or rejects with the handshake error. */
-export function openSocket(user) {
-  const socket = io(getServerUrl(), {
+export function openSocket(user, baseUrl = getServerUrl()) {
+  const socket = io(baseUrl, {
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,
@@ -20,8 +20,8 @@ export function openSocket(user) {
 }
 
 /** Opens a socket that closes with the test. */
-export async function connectSocket(user) {
-  const socket = await openSocket(user);
+export async function connectSocket(user, baseUrl) {
+  const socket = await openSocket(user, baseUrl);
   onTestFinished(() => socket.close());
   return socket;
 }

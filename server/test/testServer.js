@@ -97,9 +97,9 @@ export async function runQueuedJobs() {
 }
 
 /** `token` is a bearer token, or a function that returns one for each request. Methods return supertest requests. */
-export function createApiClient(token) {
+export function createApiClient(token, baseUrl = serverUrl) {
   function startRequest(method, url) {
-    const request = supertest(serverUrl)[method](url);
+    const request = supertest(baseUrl)[method](url);
     const bearerToken = typeof token === 'function' ? token() : token;
     return bearerToken ? request.auth(bearerToken, { type: 'bearer' }) : request;
   }

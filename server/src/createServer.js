@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import { waitForIdlePool } from './db/pool.js';
 import { createHttpApp } from './http/createHttpApp.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 import { createRealtime } from './realtime/createRealtime.js';
@@ -12,7 +13,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
  * `middleware` is Express middleware that runs ahead of the API.
  */
 export function createServer({ config, pool, clock, logger, paymentGateway, middleware = [] }) {
-  const io = createSocketServer({ pool, logger });
+  const { io, adapterConnection } = createSocketServer({ pool, logger });
   const context = { config, pool, clock, logger, paymentGateway, realtime: createRealtime(io) };
   const httpServer = http.createServer(createHttpApp(context, middleware));
   io.attach(httpServer);
@@ -24,6 +25,7 @@ export function createServer({ config, pool, clock, logger, paymentGateway, midd
 
     /** Resolves to the bound port. */
     async listen() {
+      await adapterConnection;
       httpServer.listen(config.port, config.host);
       await once(httpServer, 'listening');
       return httpServer.address().port;
@@ -38,6 +40,8 @@ export function createServer({ config, pool, clock, logger, paymentGateway, midd
       const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await Promise.all([io.close(), jobRunner?.stop()]);
       clearTimeout(timeout);
+      // A handler whose client has disconnected is still running.
+      await waitForIdlePool(pool);
     },
   };
 }

@@ -3,16 +3,16 @@ import { ONE_TIME_CODE_LIFETIME_HOURS } from '@fanlight/contracts/accounts';
 import { invitationSchema } from '@fanlight/contracts/users';
 import { systemClock } from '../clock.js';
 import { readDatabaseUrl, SetupError } from '../config.js';
-import { countPendingMigrations } from '../db/migrations.js';
-import { createPool } from '../db/pool.js';
+import { assertDatabaseMigrated } from '../db/migrations.js';
+import { createPool, waitForIdlePool } from '../db/pool.js';
 import { createOrRecoverManager } from '../domains/users/invitationService.js';
 import { createLogger } from '../logger.js';
+import { createRealtime } from '../realtime/createRealtime.js';
+import { createSocketServer } from '../realtime/socketServer.js';
 import { runCommand } from './runCommand.js';
 
 const USAGE = 'Usage: npm run create-manager -- --email EMAIL --name "FULL NAME"';
 const OPTIONS = { email: { type: 'string' }, name: { type: 'string' } };
-// This process holds no sockets. A server refuses a revoked session at its next request, event or handshake.
-const NO_OP_REALTIME = { disconnectSessions() {} };
 
 function readArguments() {
   try {
@@ -27,14 +27,16 @@ await runCommand(async () => {
   const { email, name } = readArguments();
   const databaseUrl = readDatabaseUrl(process.env);
   const logger = createLogger('warn', process.stderr);
-  const pendingCount = await countPendingMigrations(databaseUrl, logger);
-  if (pendingCount > 0) {
-    throw new SetupError(`The database has ${pendingCount} pending migrations. Run \`npm run migrate\`.`);
-  }
+  await assertDatabaseMigrated(databaseUrl, logger);
 
   const pool = createPool(databaseUrl, logger);
-  const context = { pool, clock: systemClock, realtime: NO_OP_REALTIME };
+  // This process accepts no sockets. Its adapter tells the running servers to close those of revoked sessions.
+  const { io, adapterConnection } = createSocketServer({ pool, logger });
+  await adapterConnection;
+  const context = { pool, clock: systemClock, realtime: createRealtime(io) };
   const { code } = await createOrRecoverManager(context, { email, name });
+  io.sockets.adapter.close();
+  await waitForIdlePool(pool);
   await pool.end();
 
   console.log(`${name} (${email}) is a manager.`);

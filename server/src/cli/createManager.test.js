@@ -3,6 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { describe, expect, it } from 'vitest';
 import { postLogin, postPasswordReset } from '../../test/accountFixtures.js';
+import { connectSocket, waitForEvent } from '../../test/socketFixtures.js';
 import { createApiClient, getContext, getSuccessBody, setUpTestServer } from '../../test/testServer.js';
 import { createManager, createResident, PASSWORD } from '../../test/userFixtures.js';
 
@@ -51,6 +52,15 @@ describe('create-manager', () => {
     await runCreateManager();
 
     expect((await resident.client.get('/users')).status).toBe(401);
+  });
+
+  it('closes the socket of a session that it ends', async () => {
+    const socket = await connectSocket(await createResident({ email: EMAIL }));
+    const disconnection = waitForEvent(socket, 'disconnect');
+
+    await runCreateManager();
+
+    await expect(disconnection).resolves.toBe('io server disconnect');
   });
 
   it('clears the password of an account that it promotes', async () => {

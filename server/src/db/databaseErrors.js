@@ -8,12 +8,18 @@ const NETWORK_ERROR_CODES = [
   'EPIPE',
   'ETIMEDOUT',
   'EHOSTUNREACH',
+  'ENETUNREACH',
   'ENOTFOUND',
   'EAI_AGAIN',
 ];
 // pg reports these conditions with a message and no code.
-const CONNECTION_MESSAGE_PATTERN =
-  /Connection terminated|timeout exceeded when trying to connect|not queryable/;
+const CONNECTION_ERROR_MESSAGES = [
+  'Connection terminated',
+  'timeout exceeded when trying to connect',
+  'not queryable',
+  'Query read timeout',
+  'Cannot use a pool after calling end',
+];
 
 export function isUniqueViolation(error, constraintName) {
   return error.code === UNIQUE_VIOLATION && error.constraint === constraintName;
@@ -27,6 +33,6 @@ export function isDatabaseUnavailable(error) {
   return (
     TRANSIENT_SQLSTATE_PATTERN.test(error.code) ||
     NETWORK_ERROR_CODES.includes(error.code) ||
-    CONNECTION_MESSAGE_PATTERN.test(error.message)
+    CONNECTION_ERROR_MESSAGES.some((message) => error.message?.includes(message))
   );
 }

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
+import { SetupError } from '../config.js';
 import { createJobLogger } from '../jobs/jobLogger.js';
 
 const MIGRATION_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
@@ -25,7 +26,9 @@ export async function migrateDatabase(databaseUrl, logger) {
   return migrations.map((migration) => migration.name);
 }
 
-export async function countPendingMigrations(databaseUrl, logger) {
-  const migrations = await runSqlMigrations(databaseUrl, logger, { dryRun: true });
-  return migrations.length;
+export async function assertDatabaseMigrated(databaseUrl, logger) {
+  const { length: pendingCount } = await runSqlMigrations(databaseUrl, logger, { dryRun: true });
+  if (pendingCount > 0) {
+    throw new SetupError(`The database has ${pendingCount} pending migrations. Run \`npm run migrate\`.`);
+  }
 }

@@ -1,7 +1,15 @@
+import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { Pool } from 'pg';
 
 const MAX_CONNECTION_COUNT = 16;
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+// PostgreSQL cancels a slow statement. The client's own timeout covers a database that does not respond at all.
+const STATEMENT_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 12_000;
+// Releases the row locks of a process whose host vanished without closing its connections.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const IDLE_POLL_INTERVAL_MS = 20;
 
 export function createPool(databaseUrl, logger) {
   const pool = new Pool({
@@ -9,6 +17,10 @@ export function createPool(databaseUrl, logger) {
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
 
   // An `error` event with no listener exits the process. The pool reports idle clients only,
@@ -17,4 +29,12 @@ export function createPool(databaseUrl, logger) {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
+}
+
+/** Resolves once no client is checked out or waited for, or after QUERY_TIMEOUT_MS. */
+export async function waitForIdlePool(pool) {
+  const timeoutSignal = AbortSignal.timeout(QUERY_TIMEOUT_MS);
+  while ((pool.totalCount > pool.idleCount || pool.waitingCount > 0) && !timeoutSignal.aborted) {
+    await waitForDelay(IDLE_POLL_INTERVAL_MS);
+  }
 }

@@ -11,3 +11,13 @@ export function enqueueJob(transaction, jobName, payload) {
     MAX_ATTEMPT_COUNT,
   ]);
 }
+
+/** Makes every locked job available again. One that is still running is repeated, which its handler allows. */
+export function unlockAllJobs(database) {
+  return executeStatement(
+    database,
+    `SELECT graphile_worker.force_unlock_workers(
+       ARRAY(SELECT DISTINCT locked_by FROM graphile_worker.jobs WHERE locked_by IS NOT NULL)
+     )`,
+  );
+}

@@ -1,25 +1,47 @@
+import { EventEmitter, once } from 'node:events';
 import { createAdapter } from '@socket.io/postgres-adapter';
 
 /**
  * The adapter that carries socket events between server processes over LISTEN and NOTIFY.
- * Events published while its listening connection is down are lost, so `onReconnect` runs when it is back.
+ * `adapterConnection` resolves when it first listens. Events are lost while its listening connection is down
+ * and when one of its queries fails, so `onReconnect` runs after either, once it listens again.
  */
 export function createClusterAdapter({ pool, logger, onReconnect }) {
-  let hasConnected = false;
+  const events = new EventEmitter();
+  let listeningClient = null;
 
   async function connectListener() {
     const client = await pool.connect();
     // The adapter replaces a closed client without releasing it, which would use up the pool.
     client.once('end', () => client.release(true));
-    if (hasConnected) {
-      onReconnect();
-    }
-    hasConnected = true;
+    // The adapter's LISTEN is the only query on this client, so `drain` marks its completion.
+    client.once('drain', () => {
+      listeningClient = client;
+      events.emit('listening');
+    });
     return client;
   }
 
-  return createAdapter(
-    { connect: connectListener, query: (text, values) => pool.query(text, values) },
-    { errorHandler: (error) => logger.warn({ err: error }, 'socket adapter query failed') },
-  );
+  async function runAdapterQuery(text, values) {
+    try {
+      return await pool.query(text, values);
+    } catch (error) {
+      // Logged here, because the adapter's `errorHandler` misses payloads over the NOTIFY size limit.
+      logger.warn({ err: error }, 'socket adapter query failed');
+      listeningClient?.end();
+      listeningClient = null;
+      throw error;
+    }
+  }
+
+  function handleReconnection() {
+    logger.info('socket adapter reconnected');
+    onReconnect();
+  }
+
+  events.once('listening', () => events.on('listening', handleReconnection));
+  return {
+    adapter: createAdapter({ connect: connectListener, query: runAdapterQuery }),
+    adapterConnection: once(events, 'listening'),
+  };
 }

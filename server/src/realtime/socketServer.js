@@ -14,12 +14,18 @@ import { SOCKET_HANDLERS } from './socketHandlerRegistry.js';
 const MAX_PACKET_BYTES = 100 * 1024;
 const RESYNCHRONIZE_EVENT = 'cluster:resynchronize';
 
+/** Returns `{ io, adapterConnection }`. The promise resolves once `io` receives the events of other processes. */
 export function createSocketServer({ pool, logger }) {
+  const { adapter, adapterConnection } = createClusterAdapter({
+    pool,
+    logger,
+    onReconnect: resynchronizeCluster,
+  });
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,
-    adapter: createClusterAdapter({ pool, logger, onReconnect: resynchronizeCluster }),
+    adapter,
   });
 
   // A phone whose transport closes reconnects, is authenticated again and refetches.
@@ -34,7 +40,7 @@ export function createSocketServer({ pool, logger }) {
   }
 
   io.on(RESYNCHRONIZE_EVENT, closeLocalTransports);
-  return io;
+  return { io, adapterConnection };
 }
 
 async function authenticateHandshake(context, socket, next) {

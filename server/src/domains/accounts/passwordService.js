@@ -1,18 +1,12 @@
 import { runInTransaction } from '../../db/transaction.js';
-import { ApiError } from '../../errors.js';
 import { rotateKeyCardSeed } from '../keycards/keyCardService.js';
 import { getProfile } from '../profiles/profileService.js';
-import { hashPassword, verifyPassword } from '../sessions/passwords.js';
+import { hashPassword, verifyPassword, WrongPasswordError } from '../sessions/passwords.js';
 import { endUserSessions, startSession } from '../sessions/sessionService.js';
 import * as accountQueries from './accountQueries.js';
 import { consumeOneTimeCode, revokeOneTimeCode, verifyOneTimeCode } from './oneTimeCodeService.js';
 
-class WrongPasswordError extends ApiError {
-  constructor() {
-    const message = 'That is not your current password.';
-    super(401, 'invalid_credentials', message, { currentPassword: message });
-  }
-}
+const WRONG_PASSWORD_FIELDS = { currentPassword: 'That is not your current password.' };
 
 /**
  * Stores `passwordHash`, which can be null, and invalidates what the previous password gave access to.
@@ -21,7 +15,7 @@ class WrongPasswordError extends ApiError {
 export async function replacePassword(context, transaction, { userId, passwordHash, excludedSessionId }) {
   await accountQueries.updatePasswordHash(transaction, userId, passwordHash);
   await endUserSessions(context, transaction, { userId, excludedSessionId });
-  await rotateKeyCardSeed(context, transaction, userId);
+  await rotateKeyCardSeed(transaction, userId);
 }
 
 export async function resetPassword(context, { email, code, password }) {
@@ -38,14 +32,14 @@ export async function resetPassword(context, { email, code, password }) {
 export async function changePassword(context, user, { currentPassword, newPassword }) {
   const credentials = await accountQueries.findCredentials(context.pool, user.id);
   if (!(await verifyPassword(credentials.passwordHash, currentPassword))) {
-    throw new WrongPasswordError();
+    throw new WrongPasswordError(WRONG_PASSWORD_FIELDS);
   }
   const passwordHash = await hashPassword(newPassword);
   return runInTransaction(context.pool, async (transaction) => {
     // The password can change while the hash is being verified.
     const currentCredentials = await accountQueries.findCredentialsForUpdate(transaction, user.id);
     if (currentCredentials.passwordHash !== credentials.passwordHash) {
-      throw new WrongPasswordError();
+      throw new WrongPasswordError(WRONG_PASSWORD_FIELDS);
     }
     await revokeOneTimeCode(transaction, user.id);
     await replacePassword(context, transaction, {

@@ -20,6 +20,18 @@ export function deleteBlock(database, { blockerId, blockedId }) {
   ]);
 }
 
+export function deleteBlocksByBlocker(database, blockerId) {
+  return executeStatement(database, 'DELETE FROM blocks WHERE blocker_id = $1', [blockerId]);
+}
+
+export async function hasBlock(database, { blockerId, blockedId }) {
+  const block = await queryRow(database, 'SELECT 1 FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [
+    blockerId,
+    blockedId,
+  ]);
+  return block !== null;
+}
+
 export function listBlocks(database, { blockerId, page }) {
   return queryPage(
     database,

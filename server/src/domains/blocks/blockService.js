@@ -34,3 +34,11 @@ export function deleteBlock({ pool }, user, blockedId) {
     await recountUnreadGroupMessages(transaction, user.id);
   });
 }
+
+export function hasBlock(database, { blockerId, blockedId }) {
+  return blockQueries.hasBlock(database, { blockerId, blockedId });
+}
+
+export function eraseBlockData(transaction, userId) {
+  return blockQueries.deleteBlocksByBlocker(transaction, userId);
+}

@@ -87,9 +87,7 @@ export async function cancelFutureBookings({ clock }, transaction, { userId, act
     userId,
     now: clock.now(),
   });
-  let refundCents = 0;
   for (const booking of bookings) {
-    refundCents += await cancelWithRefund(transaction, booking, { actorId });
+    await cancelWithRefund(transaction, booking, { actorId });
   }
-  return { count: bookings.length, refundCents };
 }

@@ -2,6 +2,7 @@ import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
 import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, NotFoundError } from '../../errors.js';
+import { deleteUserTargetNotifications } from '../notifications/notificationService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import { signThumbnailUrl } from '../uploads/photoUrls.js';
 import * as conversationQueries from './conversationQueries.js';
@@ -131,7 +132,7 @@ export function markConversationRead(context, user, conversationId, { sequence }
     });
     const conversation = await getConversation(context, user, conversationId, transaction);
     if (conversation.unreadCount === 0) {
-      await memberQueries.deleteConversationNotifications(transaction, member);
+      await deleteUserTargetNotifications(transaction, { userId: user.id, targetId: conversationId });
     }
     // Only the reader's own devices are told. Other members get no read receipt.
     const readState = { conversationId, sequence: conversation.lastReadSequence, state: 'read' };

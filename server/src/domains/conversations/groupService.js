@@ -1,7 +1,7 @@
 import { GROUP_FULL_MESSAGE, MAX_GROUP_SIZE } from '@fanlight/contracts/conversations';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError } from '../../errors.js';
-import { notifyUsers } from '../notifications/notificationService.js';
+import { deleteUserTargetNotifications, notifyUsers } from '../notifications/notificationService.js';
 import * as conversationQueries from './conversationQueries.js';
 import { assertCandidatesReachable } from './conversationRules.js';
 import { getConversation, lockConversation } from './conversationService.js';
@@ -38,10 +38,10 @@ async function inviteMembers(context, transaction, { user, group, memberIds }) {
   });
 }
 
-async function removeMember(transaction, member) {
-  await memberQueries.deleteMember(transaction, member);
-  await memberQueries.deleteConversationNotifications(transaction, member);
-  await conversationQueries.deleteGroupIfEmpty(transaction, member.conversationId);
+async function removeMember(transaction, { conversationId, userId }) {
+  await memberQueries.deleteMember(transaction, { conversationId, userId });
+  await deleteUserTargetNotifications(transaction, { userId, targetId: conversationId });
+  await conversationQueries.deleteGroupIfEmpty(transaction, conversationId);
 }
 
 export function createGroup(context, user, input) {
@@ -95,7 +95,7 @@ export async function recountUnreadGroupMessages(transaction, userId) {
 }
 
 /** Takes a deleted account out of its groups. Its messages stay with their recipients, under "Former resident". */
-export async function eraseConversationData(_context, transaction, userId) {
+export async function eraseConversationData(transaction, userId) {
   for (const conversationId of await memberQueries.listGroupIdsForUpdate(transaction, userId)) {
     await removeMember(transaction, { conversationId, userId });
   }

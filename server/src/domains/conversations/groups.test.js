@@ -12,7 +12,6 @@ import { connectSocket, flushSocketEvents, recordEvents } from '../../../test/so
 import { listNotifications } from '../../../test/storedRecords.js';
 import { getContext, NOW, setUpTestServer } from '../../../test/testServer.js';
 import { createResident } from '../../../test/userFixtures.js';
-import { runInTransaction } from '../../db/transaction.js';
 import { eraseConversationData } from './groupService.js';
 
 setUpTestServer();
@@ -126,16 +125,10 @@ describe('POST /conversations/:id/leave', () => {
 });
 
 describe('eraseConversationData', () => {
-  function eraseUser(user) {
-    return runInTransaction(getContext().pool, (transaction) =>
-      eraseConversationData(getContext(), transaction, user.id),
-    );
-  }
-
   it('removes the user from groups', async () => {
     const { sender, recipient } = await createGroupConversation();
 
-    await eraseUser(sender);
+    await eraseConversationData(getContext().pool, sender.id);
 
     expect((await listConversations(recipient)).items[0].memberIds).not.toContain(sender.id);
   });
@@ -144,7 +137,7 @@ describe('eraseConversationData', () => {
     const { sender, recipient, conversation } = await createGroupConversation();
     await emitMessage(sender, conversation);
 
-    await eraseUser(sender);
+    await eraseConversationData(getContext().pool, sender.id);
 
     expect(await listMessageTexts(recipient, conversation)).toEqual(['Hello']);
   });

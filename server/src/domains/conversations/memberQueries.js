@@ -107,18 +107,3 @@ export function recountUnreadMessages(transaction, { conversationIds, userId }) 
     [conversationIds, userId],
   );
 }
-
-/** Takes the conversation out of the user's inbox, and deletes the notifications that had no other recipient. */
-export function deleteConversationNotifications(database, { conversationId, userId }) {
-  return executeStatement(
-    database,
-    `WITH deleted_recipients AS (
-       DELETE FROM notification_recipients
-       WHERE user_id = $2 AND notification_id IN (SELECT id FROM notifications WHERE target_id = $1)
-     )
-     DELETE FROM notifications
-     WHERE target_id = $1
-       AND NOT EXISTS (SELECT FROM notification_recipients WHERE notification_id = notifications.id AND user_id <> $2)`,
-    [conversationId, userId],
-  );
-}

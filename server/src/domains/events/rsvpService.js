@@ -17,13 +17,12 @@ function emitAttendance({ realtime }, transaction, { attendance, userId, isAtten
   });
 }
 
-/** The caller must hold the lock of each event. Returns the number of deleted RSVPs. */
+/** The caller must hold the lock of each event. */
 async function deleteRsvps(context, transaction, { eventIds, userId }) {
   const attendances = await eventQueries.deleteRsvps(transaction, { eventIds, userId });
   for (const attendance of attendances) {
     emitAttendance(context, transaction, { attendance, userId, isAttending: false });
   }
-  return attendances.length;
 }
 
 export function createRsvp(context, user, eventId) {
@@ -53,10 +52,10 @@ export function withdrawRsvp(context, user, eventId) {
   });
 }
 
-/** Withdraws the user from every event that has not ended, and returns the number of those events. */
+/** Withdraws the user from every event that has not ended. */
 export async function withdrawFutureRsvps(context, transaction, userId) {
   const eventIds = await eventQueries.lockAttendedEvents(transaction, { userId, now: context.clock.now() });
-  return deleteRsvps(context, transaction, { eventIds, userId });
+  await deleteRsvps(context, transaction, { eventIds, userId });
 }
 
 export async function listAttendees(context, user, eventId, page) {

@@ -52,7 +52,7 @@ export function revokeUserKeyCard({ clock }, transaction, userId) {
 }
 
 /** Invalidates every hour key issued so far. The card keeps its id. */
-export function rotateKeyCardSeed(_context, transaction, userId) {
+export function rotateKeyCardSeed(transaction, userId) {
   return keyCardQueries.updateKeyCardSeed(transaction, { userId, seed: generateSeed() });
 }
 

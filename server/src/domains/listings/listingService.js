@@ -101,18 +101,16 @@ export function deleteOwnListing({ pool }, user, listingId) {
   });
 }
 
-/** Returns the number of listings removed. */
-export async function removeUserListings(_context, transaction, userId) {
+export async function removeUserListings(transaction, userId) {
   const listings = await listingQueries.listSellerListingsForUpdate(transaction, userId);
   for (const listing of listings) {
     await removeListing(transaction, listing);
   }
-  return listings.length;
 }
 
 /** Removes the listings of a deleted account, and the titles that their conversations show. */
-export async function eraseListingData(context, transaction, userId) {
-  await removeUserListings(context, transaction, userId);
+export async function eraseListingData(transaction, userId) {
+  await removeUserListings(transaction, userId);
   await listingQueries.updateSellerListingTitles(transaction, {
     sellerId: userId,
     title: ERASED_LISTING_TITLE,

@@ -79,3 +79,7 @@ export function markInboxRead(database, { userId, now }) {
     [userId, now],
   );
 }
+
+export function deleteInbox(database, userId) {
+  return executeStatement(database, 'DELETE FROM notification_recipients WHERE user_id = $1', [userId]);
+}

@@ -52,6 +52,40 @@ export function deleteTargetNotifications(database, targetId) {
   return executeStatement(database, 'DELETE FROM notifications WHERE target_id = $1', [targetId]);
 }
 
+/** Removes the user as a recipient, and deletes the notifications that had no other recipient. */
+export function deleteUserTargetNotifications(database, { targetId, userId }) {
+  return executeStatement(
+    database,
+    `WITH deleted_recipients AS (
+       DELETE FROM notification_recipients
+       WHERE user_id = $2 AND notification_id IN (SELECT id FROM notifications WHERE target_id = $1)
+     )
+     DELETE FROM notifications
+     WHERE target_id = $1
+       AND NOT EXISTS (SELECT FROM notification_recipients WHERE notification_id = notifications.id AND user_id <> $2)`,
+    [targetId, userId],
+  );
+}
+
+/** Deletes the notifications that name the user, and those that no one else received. */
+export function deletePersonalNotifications(database, userId) {
+  return executeStatement(
+    database,
+    `DELETE FROM notifications
+     WHERE id IN (
+       SELECT id FROM notifications WHERE actor_id = $1
+       UNION ALL
+       SELECT notification_id
+       FROM notification_recipients own
+       WHERE user_id = $1
+         AND NOT EXISTS (
+           SELECT FROM notification_recipients WHERE notification_id = own.notification_id AND user_id <> $1
+         )
+     )`,
+    [userId],
+  );
+}
+
 export function deleteNotificationsBefore(database, cutoff) {
   return executeStatement(database, 'DELETE FROM notifications WHERE created_at < $1', [cutoff]);
 }

@@ -5,6 +5,7 @@ import { USER_ROLES } from '@fanlight/contracts/roles';
 import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
 import { subDays } from 'date-fns';
 import { BUILDING_ROOM } from '../../realtime/rooms.js';
+import * as inboxQueries from './inboxQueries.js';
 import * as notificationQueries from './notificationQueries.js';
 
 const CONTENT_DEFAULTS = { targetType: null, targetId: null, actorId: null, urgent: false };
@@ -75,6 +76,16 @@ export function editTargetNotifications(transaction, targetId, { title, body }) 
 
 export function deleteTargetNotifications(transaction, targetId) {
   return notificationQueries.deleteTargetNotifications(transaction, targetId);
+}
+
+/** Takes the notifications about one record out of one user's inbox. */
+export function deleteUserTargetNotifications(transaction, { userId, targetId }) {
+  return notificationQueries.deleteUserTargetNotifications(transaction, { userId, targetId });
+}
+
+export async function eraseNotificationData(transaction, userId) {
+  await notificationQueries.deletePersonalNotifications(transaction, userId);
+  await inboxQueries.deleteInbox(transaction, userId);
 }
 
 export function pruneNotifications({ pool, clock }) {

@@ -2,8 +2,8 @@ import { runInTransaction } from '../../db/transaction.js';
 import { cancelFutureBookings } from '../bookings/cancellationService.js';
 import { withdrawFutureRsvps } from '../events/rsvpService.js';
 import { removeUserListings } from '../listings/listingService.js';
-import { withdrawEntryPermission } from '../requests/requestOffboardingService.js';
 import { suspendAccount } from '../users/suspensionService.js';
+import { clearUserUnit } from '../users/userAssignmentService.js';
 import { assertUserStatus, auditAccountAction, getUser, lockUser } from '../users/userService.js';
 import * as offboardingQueries from './offboardingQueries.js';
 
@@ -18,11 +18,10 @@ export async function previewMoveOut(context, userId) {
 /** Ends the user's access and cancels everything that the user has planned. The caller writes the audit entry. */
 export async function applyMoveOut(context, transaction, { userId, actorId }) {
   await suspendAccount(context, transaction, userId);
-  await offboardingQueries.clearUserUnit(transaction, userId);
+  await clearUserUnit(transaction, userId);
   await cancelFutureBookings(context, transaction, { userId, actorId });
   await withdrawFutureRsvps(context, transaction, userId);
-  await removeUserListings(context, transaction, userId);
-  await withdrawEntryPermission(context, transaction, userId);
+  await removeUserListings(transaction, userId);
 }
 
 export function moveOutUser(context, manager, userId) {

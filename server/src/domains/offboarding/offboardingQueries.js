@@ -1,4 +1,4 @@
-import { executeStatement, queryRow, queryRows } from '../../db/query.js';
+import { executeStatement, queryRow } from '../../db/query.js';
 
 /** Counts what a move-out at `now` would change. */
 export function countMoveOutEffects(database, { userId, now }) {
@@ -25,10 +25,6 @@ export function countMoveOutEffects(database, { userId, now }) {
   );
 }
 
-export function clearUserUnit(database, userId) {
-  return executeStatement(database, 'UPDATE users SET unit_id = NULL WHERE id = $1', [userId]);
-}
-
 export function findAccount(database, userId) {
   return queryRow(database, 'SELECT password_hash, avatar_id FROM users WHERE id = $1', [userId]);
 }
@@ -42,48 +38,4 @@ export function anonymizeUser(database, { userId, name, now }) {
      WHERE id = $1`,
     [userId, name, now],
   );
-}
-
-export function clearVisitorNotes(database, hostId) {
-  return executeStatement(
-    database,
-    'UPDATE visitors SET note = NULL WHERE host_id = $1 AND note IS NOT NULL',
-    [hostId],
-  );
-}
-
-export function deleteOwnBlocks(database, userId) {
-  return executeStatement(database, 'DELETE FROM blocks WHERE blocker_id = $1', [userId]);
-}
-
-/** Deletes the notifications that name the user, and those that no one else received. */
-export function deletePersonalNotifications(database, userId) {
-  return executeStatement(
-    database,
-    `DELETE FROM notifications
-     WHERE id IN (
-       SELECT id FROM notifications WHERE actor_id = $1
-       UNION ALL
-       SELECT notification_id
-       FROM notification_recipients own
-       WHERE user_id = $1
-         AND NOT EXISTS (
-           SELECT FROM notification_recipients WHERE notification_id = own.notification_id AND user_id <> $1
-         )
-     )`,
-    [userId],
-  );
-}
-
-export function deleteInbox(database, userId) {
-  return executeStatement(database, 'DELETE FROM notification_recipients WHERE user_id = $1', [userId]);
-}
-
-export async function deleteUnattachedUploads(database, ownerId) {
-  const uploads = await queryRows(
-    database,
-    'DELETE FROM uploads WHERE owner_id = $1 AND reference_count = 0 RETURNING id',
-    [ownerId],
-  );
-  return uploads.map((upload) => upload.id);
 }

@@ -5,7 +5,6 @@ import { listNotifications } from '../../../test/storedRecords.js';
 import { advanceClock, getContext, setUpTestServer } from '../../../test/testServer.js';
 import { createUpload } from '../../../test/uploadFixtures.js';
 import { createResident, createStaff, createUnit } from '../../../test/userFixtures.js';
-import { runInTransaction } from '../../db/transaction.js';
 import { erasePackageData, listWaitingPackages } from './packageService.js';
 
 setUpTestServer();
@@ -246,12 +245,9 @@ describe('listWaitingPackages', () => {
 
 describe('erasePackageData', () => {
   it('removes the photo from the packages of a recipient', async () => {
-    const context = getContext();
     const parcel = await createPackage(staff, resident, { photoId: (await createUpload(staff)).id });
 
-    await runInTransaction(context.pool, (transaction) =>
-      erasePackageData(context, transaction, resident.id),
-    );
+    await erasePackageData(getContext().pool, resident.id);
 
     const response = await staff.client.get(`/packages/${parcel.id}`);
     expect(response.body).toMatchObject({ id: parcel.id, photoUrl: null });

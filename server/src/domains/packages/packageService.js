@@ -73,6 +73,6 @@ export async function getPackage(context, user, packageId) {
 }
 
 /** The records stay. A photo goes because its shipping label names the recipient. */
-export async function erasePackageData(_context, transaction, userId) {
+export async function erasePackageData(transaction, userId) {
   await detachUploads(transaction, await packageQueries.clearRecipientDetails(transaction, userId));
 }

@@ -40,11 +40,3 @@ export function deleteComment(database, commentId) {
 export function deleteCommentsByAuthor(database, authorId) {
   return executeStatement(database, 'DELETE FROM post_comments WHERE author_id = $1', [authorId]);
 }
-
-export async function hasBlock(database, { blockerId, blockedId }) {
-  const block = await queryRow(database, 'SELECT 1 FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [
-    blockerId,
-    blockedId,
-  ]);
-  return block !== null;
-}

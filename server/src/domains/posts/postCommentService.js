@@ -3,6 +3,7 @@ import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ForbiddenError, NotFoundError } from '../../errors.js';
 import { recordAuditEntry } from '../audit/auditService.js';
+import { hasBlock } from '../blocks/blockService.js';
 import { notifyUsers } from '../notifications/notificationService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
@@ -14,7 +15,7 @@ function serializeComment(context, comment) {
 }
 
 async function notifyPostAuthor(context, transaction, { post, comment }) {
-  const isBlocked = await postCommentQueries.hasBlock(transaction, {
+  const isBlocked = await hasBlock(transaction, {
     blockerId: post.authorId,
     blockedId: comment.authorId,
   });

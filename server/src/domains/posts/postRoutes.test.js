@@ -7,7 +7,6 @@ import { listNotifications } from '../../../test/storedRecords.js';
 import { advanceClock, getContext, getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
 import { createUpload } from '../../../test/uploadFixtures.js';
 import { createResident } from '../../../test/userFixtures.js';
-import { runInTransaction } from '../../db/transaction.js';
 import { erasePostData } from './postService.js';
 
 setUpTestServer();
@@ -173,16 +172,11 @@ describe('likes', () => {
 });
 
 describe('erasePostData', () => {
-  function eraseUser(user) {
-    const context = getContext();
-    return runInTransaction(context.pool, (transaction) => erasePostData(context, transaction, user.id));
-  }
-
   it('deletes the posts of the user', async () => {
     const author = await createResident();
     await createPost(author);
 
-    await eraseUser(author);
+    await erasePostData(getContext().pool, author.id);
 
     expect((await author.client.get('/posts')).body.items).toEqual([]);
   });
@@ -193,7 +187,7 @@ describe('erasePostData', () => {
     await createPost(author, { imageIds: [upload.id] });
     await createPost(author, { imageIds: [upload.id] });
 
-    await eraseUser(author);
+    await erasePostData(getContext().pool, author.id);
 
     expect(await getReferenceCount(upload)).toBe(0);
   });
@@ -204,7 +198,7 @@ describe('erasePostData', () => {
     await createComment(neighbor, post);
     await neighbor.client.put(`/posts/${post.id}/like`);
 
-    await eraseUser(neighbor);
+    await erasePostData(getContext().pool, neighbor.id);
 
     expect(await getPostAs(author, post)).toMatchObject({ likeCount: 0, commentCount: 0 });
   });

@@ -89,7 +89,7 @@ export function unlikePost({ pool }, user, postId) {
 }
 
 /** Deletes the posts, comments and likes of a deleted account. */
-export async function erasePostData(_context, transaction, userId) {
+export async function erasePostData(transaction, userId) {
   const posts = await postQueries.deletePostsByAuthor(transaction, userId);
   for (const { imageIds } of posts) {
     await detachUploads(transaction, imageIds);

@@ -88,7 +88,7 @@ describe('POST /readers/verify', () => {
 
   it('refuses keys issued before a seed rotation', async () => {
     const { reader, resident, credential } = await createReaderAndCard();
-    await rotateKeyCardSeed(getContext(), getContext().pool, resident.id);
+    await rotateKeyCardSeed(getContext().pool, resident.id);
 
     const decision = await verifyPayload(reader, buildPayload(credential));
 

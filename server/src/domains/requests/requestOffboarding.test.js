@@ -4,31 +4,34 @@ import { getContext, setUpTestServer } from '../../../test/testServer.js';
 import { createUpload } from '../../../test/uploadFixtures.js';
 import { createResident } from '../../../test/userFixtures.js';
 import { queryRows } from '../../db/query.js';
-import { runInTransaction } from '../../db/transaction.js';
 import { eraseRequestData, withdrawEntryPermission } from './requestOffboardingService.js';
 
 setUpTestServer();
-
-function runForUser(operation, user) {
-  return runInTransaction(getContext().pool, (transaction) => operation(getContext(), transaction, user.id));
-}
 
 describe('withdrawEntryPermission', () => {
   it('clears entryAllowed on an open request', async () => {
     const { resident, request } = await setUpRequest({ entryAllowed: true });
 
-    await runForUser(withdrawEntryPermission, resident);
+    await withdrawEntryPermission(getContext().pool, resident.id);
 
     expect(await fetchRequest(resident, request)).toMatchObject({ status: 'submitted', entryAllowed: false });
   });
 
-  it('counts only the open requests of that user that allowed entry', async () => {
-    const { resident } = await setUpRequest({ entryAllowed: true });
-    await createRequest(resident, { entryAllowed: false });
-    await createRequest(resident, { entryAllowed: true, status: 'completed' });
-    await createRequest(await createResident(), { entryAllowed: true });
+  it('leaves a closed request unchanged', async () => {
+    const { resident, request } = await setUpRequest({ entryAllowed: true, status: 'completed' });
 
-    expect(await runForUser(withdrawEntryPermission, resident)).toBe(1);
+    await withdrawEntryPermission(getContext().pool, resident.id);
+
+    expect((await fetchRequest(resident, request)).entryAllowed).toBe(true);
+  });
+
+  it('leaves the request of another resident unchanged', async () => {
+    const { resident, request } = await setUpRequest({ entryAllowed: true });
+    const neighbor = await createResident();
+
+    await withdrawEntryPermission(getContext().pool, neighbor.id);
+
+    expect((await fetchRequest(resident, request)).entryAllowed).toBe(true);
   });
 });
 
@@ -38,7 +41,7 @@ describe('eraseRequestData', () => {
     const upload = await createUpload(resident);
     const request = await createRequest(resident, { photoIds: [upload.id] });
 
-    await runForUser(eraseRequestData, resident);
+    await eraseRequestData(getContext().pool, resident.id);
 
     expect((await fetchRequest(resident, request)).photoUrls).toEqual([]);
   });
@@ -49,7 +52,7 @@ describe('eraseRequestData', () => {
     await createRequest(resident, { photoIds: [upload.id] });
     await createRequest(resident, { photoIds: [upload.id] });
 
-    await runForUser(eraseRequestData, resident);
+    await eraseRequestData(getContext().pool, resident.id);
 
     expect(await queryRows(getContext().pool, 'SELECT reference_count FROM uploads')).toEqual([
       { referenceCount: 0 },
@@ -61,7 +64,7 @@ describe('eraseRequestData', () => {
     await resident.client.post(`/requests/${request.id}/comments`, { text: 'Any news?' });
     await staff.client.post(`/requests/${request.id}/comments`, { text: 'Before noon.' });
 
-    await runForUser(eraseRequestData, resident);
+    await eraseRequestData(getContext().pool, resident.id);
 
     expect((await fetchRequest(staff, request)).comments).toMatchObject([{ authorId: staff.id }]);
   });
@@ -69,7 +72,7 @@ describe('eraseRequestData', () => {
   it('unassigns the open requests of a staff member', async () => {
     const { resident, request } = await setUpRequest({ status: 'in_progress' });
 
-    await runForUser(eraseRequestData, request.assignee);
+    await eraseRequestData(getContext().pool, request.assignee.id);
 
     expect((await fetchRequest(resident, request)).assigneeId).toBeNull();
   });

@@ -24,10 +24,16 @@ export function decrementReferenceCounts(database, uploadIds) {
   );
 }
 
-export function deleteUnattachedUploads(database, cutoff) {
+export function deleteUnattachedUploadsBefore(database, cutoff) {
   return queryRows(
     database,
     'DELETE FROM uploads WHERE reference_count = 0 AND created_at < $1 RETURNING id',
     [cutoff],
   );
+}
+
+export function deleteUnattachedUploadsByOwner(database, ownerId) {
+  return queryRows(database, 'DELETE FROM uploads WHERE owner_id = $1 AND reference_count = 0 RETURNING id', [
+    ownerId,
+  ]);
 }

@@ -49,12 +49,23 @@ export async function attachUploads(transaction, { ownerId, fieldName, uploadIds
   }
 }
 
+/** A job deletes the files, so that a rollback of `transaction` loses none. */
+function enqueueFileDeletion(transaction, uploads) {
+  return enqueueJob(transaction, DELETE_UPLOAD_FILES_JOB, { uploadIds: uploads.map((upload) => upload.id) });
+}
+
 export function pruneUnattachedUploads({ pool, clock }) {
   return runInTransaction(pool, async (transaction) => {
     const cutoff = subDays(clock.now(), UNATTACHED_RETENTION_DAYS);
-    const uploads = await uploadQueries.deleteUnattachedUploads(transaction, cutoff);
-    await enqueueJob(transaction, DELETE_UPLOAD_FILES_JOB, { uploadIds: uploads.map((upload) => upload.id) });
+    const uploads = await uploadQueries.deleteUnattachedUploadsBefore(transaction, cutoff);
+    await enqueueFileDeletion(transaction, uploads);
   });
+}
+
+/** An upload that is still attached belongs to a building record, such as an update, and stays. */
+export async function eraseUploadData(transaction, userId) {
+  const uploads = await uploadQueries.deleteUnattachedUploadsByOwner(transaction, userId);
+  await enqueueFileDeletion(transaction, uploads);
 }
 
 export async function deleteUploadFiles({ config }, { uploadIds }) {

@@ -37,7 +37,7 @@ async function transferUser(context, transaction, { manager, user, unitId }) {
   const previousUnit = user.unitId && (await resolveUnit(transaction, user.unitId));
   const unit = unitId && (await resolveUnit(transaction, unitId));
   await userQueries.updateUserUnit(transaction, user.id, unitId);
-  await withdrawEntryPermission(context, transaction, user.id);
+  await withdrawEntryPermission(transaction, user.id);
   await transferExpectedVisitors(context, transaction, { hostId: user.id, unitId });
   await auditAccountAction(context, transaction, {
     manager,
@@ -70,4 +70,10 @@ export function updateUserAssignment(context, manager, userId, changes) {
     transaction.afterCommit(() => context.realtime.disconnectUser(userId));
     return getUser(context, transaction, userId);
   });
+}
+
+/** The caller must hold the lock on the user's row, and writes the audit entry. */
+export async function clearUserUnit(transaction, userId) {
+  await userQueries.updateUserUnit(transaction, userId, null);
+  await withdrawEntryPermission(transaction, userId);
 }

@@ -162,3 +162,11 @@ export async function isActiveHost(database, hostId) {
   const host = await queryRow(database, `SELECT id FROM users WHERE id = $1 AND status = 'active'`, [hostId]);
   return host !== null;
 }
+
+export function clearVisitorNotes(database, hostId) {
+  return executeStatement(
+    database,
+    'UPDATE visitors SET note = NULL WHERE host_id = $1 AND note IS NOT NULL',
+    [hostId],
+  );
+}

@@ -124,6 +124,11 @@ export function transferExpectedVisitors({ clock }, transaction, { hostId, unitI
   return visitorQueries.updateExpectedVisitorsUnit(transaction, { hostId, unitId, now: clock.now() });
 }
 
+/** The passes stay as the desk's records. A note goes because it can hold the host's contact details. */
+export function eraseVisitorData(transaction, userId) {
+  return visitorQueries.clearVisitorNotes(transaction, userId);
+}
+
 export function releasePassCodes({ pool, clock }) {
   return visitorQueries.releasePassCodes(pool, subDays(clock.now(), PASS_CODE_RETENTION_DAYS));
 }

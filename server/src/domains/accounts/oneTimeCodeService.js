@@ -22,8 +22,8 @@ class InvalidCodeError extends ApiError {
 }
 
 function generateCodeHalf() {
-  const pickCharacter = () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
-  return Array.from({ length: ONE_TIME_CODE_LENGTH / 2 }, pickCharacter).join('');
+  const generateCharacter = () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
+  return Array.from({ length: ONE_TIME_CODE_LENGTH / 2 }, generateCharacter).join('');
 }
 
 /** Replaces the user's code and returns `{ code, expiresAt }`. The code cannot be read again. */

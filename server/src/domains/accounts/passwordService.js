@@ -1,6 +1,6 @@
 import { runInTransaction } from '../../db/transaction.js';
 import { rotateKeyCardSeed } from '../keycards/keyCardService.js';
-import { getProfile } from '../profiles/profileService.js';
+import { getOwnProfile } from '../profiles/profileService.js';
 import { hashPassword, verifyPassword, WrongPasswordError } from '../sessions/passwords.js';
 import { endUserSessions, startSession } from '../sessions/sessionService.js';
 import * as accountQueries from './accountQueries.js';
@@ -47,6 +47,6 @@ export async function changePassword(context, user, { currentPassword, newPasswo
       passwordHash,
       excludedSessionId: user.sessionId,
     });
-    return getProfile(context, transaction, user.id);
+    return getOwnProfile(context, user.id, transaction);
   });
 }

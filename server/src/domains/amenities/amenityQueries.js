@@ -1,5 +1,5 @@
 import { ID_TIEBREAK, INTEGER_ASCENDING, mapPage, queryPage, TIME_ASCENDING } from '../../db/pagination.js';
-import { executeStatement, queryRow, queryRows } from '../../db/query.js';
+import { queryRow, queryRows } from '../../db/query.js';
 
 const AMENITY_COLUMNS = `
   id, name, rules, slot_minutes, open_time, close_time, capacity, fee_cents, max_active_per_user,
@@ -99,6 +99,7 @@ export function insertClosure(database, { amenityId, start, end, reason }) {
   );
 }
 
+/** Returns `{ id }`, or null when there is no such closure. */
 export function deleteClosure(database, closureId) {
-  return executeStatement(database, 'DELETE FROM amenity_closures WHERE id = $1', [closureId]);
+  return queryRow(database, 'DELETE FROM amenity_closures WHERE id = $1 RETURNING id', [closureId]);
 }

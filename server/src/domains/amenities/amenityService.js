@@ -41,11 +41,11 @@ export async function lockAmenity(transaction, user, amenityId) {
 }
 
 export async function listAmenities(context, user, { includeArchived, ...page }) {
-  const amenities = await amenityQueries.listAmenities(context.pool, {
+  const amenityPage = await amenityQueries.listAmenities(context.pool, {
     includeArchived: includeArchived && isManager(user),
     page,
   });
-  return mapPage(amenities, (amenity) => serializeAmenity(context, amenity));
+  return mapPage(amenityPage, (amenity) => serializeAmenity(context, amenity));
 }
 
 export async function getAmenity(context, user, amenityId) {
@@ -75,15 +75,15 @@ export function createAmenity(context, manager, input) {
 export function updateAmenity(context, manager, amenityId, changes) {
   return runInTransaction(context.pool, async (transaction) => {
     const amenity = await lockAmenity(transaction, manager, amenityId);
-    const changedAmenity = { ...amenity, ...changes };
-    assertSlotFitsOpeningHours(changedAmenity);
+    const updatedAmenity = { ...amenity, ...changes };
+    assertSlotFitsOpeningHours(updatedAmenity);
     await attachUploads(transaction, {
       ownerId: manager.id,
       fieldName: 'imageId',
-      uploadIds: [changedAmenity.imageId],
+      uploadIds: [updatedAmenity.imageId],
       previousIds: [amenity.imageId],
     });
-    return serializeAmenity(context, await amenityQueries.updateAmenity(transaction, changedAmenity));
+    return serializeAmenity(context, await amenityQueries.updateAmenity(transaction, updatedAmenity));
   });
 }
 
@@ -97,7 +97,7 @@ export function restoreAmenity(context, manager, amenityId) {
   return setAmenityArchived(context, context.pool, { manager, amenityId, archived: false });
 }
 
-export async function addClosure({ clock }, transaction, { manager, ...closure }) {
+export async function createClosure({ clock }, transaction, { manager, ...closure }) {
   if (closure.end <= clock.now()) {
     throw new ValidationError({ end: 'That time has already passed.' });
   }
@@ -105,6 +105,9 @@ export async function addClosure({ clock }, transaction, { manager, ...closure }
   return amenityQueries.insertClosure(transaction, closure);
 }
 
-export function deleteClosure({ pool }, closureId) {
-  return amenityQueries.deleteClosure(pool, closureId);
+export async function deleteClosure({ pool }, closureId) {
+  const closure = await amenityQueries.deleteClosure(pool, closureId);
+  if (!closure) {
+    throw new NotFoundError('This closure no longer exists.');
+  }
 }

@@ -54,8 +54,7 @@ export function registerBookingRoutes(router, context) {
   });
 
   router.get('/bookings/:id', async (request, response) => {
-    const { user, params } = request;
-    response.json(await bookingService.getBooking(context, context.pool, { user, bookingId: params.id }));
+    response.json(await bookingService.getBooking(context, request.user, request.params.id));
   });
 
   router.post('/bookings/:id/pay', async (request, response) => {

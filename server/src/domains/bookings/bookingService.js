@@ -23,7 +23,7 @@ export function serializeBooking(context, booking) {
   };
 }
 
-export function assertBookingVisible(booking, user) {
+function assertBookingVisible(booking, user) {
   if (!booking || (booking.userId !== user.id && !hasStaffAccess(user))) {
     throw new NotFoundError('This booking is no longer available.');
   }
@@ -48,10 +48,16 @@ function getTodayRange(now, { timeZone }) {
   return getDateRange(getCalendarDate(now, timeZone), timeZone);
 }
 
-export async function getBooking(context, database, { user, bookingId }) {
+export async function getBooking(context, user, bookingId, database = context.pool) {
   const booking = await bookingQueries.findBookingById(database, { bookingId, now: context.clock.now() });
   assertBookingVisible(booking, user);
   return serializeBooking(context, booking);
+}
+
+export async function lockBooking(transaction, user, { bookingId, now }) {
+  const booking = await bookingQueries.findBookingForUpdate(transaction, { bookingId, now });
+  assertBookingVisible(booking, user);
+  return booking;
 }
 
 export async function listOwnBookings(context, user, { filter, includeCounts, ...page }) {
@@ -108,12 +114,12 @@ export async function createAmenityBooking(context, user, { amenityId, start }) 
       createdAt: now,
     });
   });
-  return getBooking(context, context.pool, { user, bookingId });
+  return getBooking(context, user, bookingId);
 }
 
 /** The charge and the confirmation commit together, so a crash leaves both or neither. */
 export async function payBookingFee(context, user, bookingId) {
-  const { amenityId, userId } = await getBooking(context, context.pool, { user, bookingId });
+  const { amenityId, userId } = await getBooking(context, user, bookingId);
   if (userId !== user.id) {
     throw new ForbiddenError();
   }
@@ -122,10 +128,7 @@ export async function payBookingFee(context, user, bookingId) {
     // The clock is read under the amenity lock. Otherwise a hold could be paid after a new booking
     // had counted it as expired.
     await lockAmenity(transaction, user, amenityId);
-    const booking = await bookingQueries.findBookingForUpdate(transaction, {
-      bookingId,
-      now: context.clock.now(),
-    });
+    const booking = await lockBooking(transaction, user, { bookingId, now: context.clock.now() });
     if (booking.status === 'confirmed') {
       return serializeBooking(context, booking);
     }
@@ -139,6 +142,6 @@ export async function payBookingFee(context, user, bookingId) {
       description: booking.amenityName,
     });
     await bookingQueries.markBookingConfirmed(transaction, { bookingId, unitId: payer.unitId });
-    return getBooking(context, transaction, { user, bookingId });
+    return getBooking(context, user, bookingId, transaction);
   });
 }

@@ -8,7 +8,7 @@ import { recordAuditEntry } from '../audit/auditService.js';
 import { notifyUsers } from '../notifications/notificationService.js';
 import { enqueueRefund } from '../payments/paymentService.js';
 import * as bookingQueries from './bookingQueries.js';
-import { assertBookingVisible, getBooking, serializeBooking } from './bookingService.js';
+import { getBooking, lockBooking, serializeBooking } from './bookingService.js';
 
 function formatInstant(instant, timeZone) {
   return format(instant, "EEE, MMM d 'at' h:mm a", { in: tz(timeZone) });
@@ -61,8 +61,7 @@ export async function cancelAsManager(context, transaction, booking, { manager, 
 export function cancelAmenityBooking(context, user, bookingId, { reason }) {
   const now = context.clock.now();
   return runInTransaction(context.pool, async (transaction) => {
-    const booking = await bookingQueries.findBookingForUpdate(transaction, { bookingId, now });
-    assertBookingVisible(booking, user);
+    const booking = await lockBooking(transaction, user, { bookingId, now });
     const isOwner = booking.userId === user.id;
     if (!isOwner && !isManager(user)) {
       throw new ForbiddenError();
@@ -77,7 +76,7 @@ export function cancelAmenityBooking(context, user, bookingId, { reason }) {
       assertBookingNotEnded(booking, now);
       await cancelAsManager(context, transaction, booking, { manager: user, reason });
     }
-    return getBooking(context, transaction, { user, bookingId });
+    return getBooking(context, user, bookingId, transaction);
   });
 }
 

@@ -1,6 +1,6 @@
 import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
-import { addClosure, getVisibleAmenity, setAmenityArchived } from '../amenities/amenityService.js';
+import { createClosure, getVisibleAmenity, setAmenityArchived } from '../amenities/amenityService.js';
 import * as bookingListQueries from './bookingListQueries.js';
 import * as bookingQueries from './bookingQueries.js';
 import { serializeBooking } from './bookingService.js';
@@ -26,16 +26,16 @@ export async function listAffectedBookings(context, manager, amenityId, { start,
   await getVisibleAmenity(pool, manager, amenityId);
   const period = { start: start ?? UNBOUNDED_PERIOD.start, end: end ?? UNBOUNDED_PERIOD.end };
   const criteria = { amenityId, period, now: clock.now(), page };
-  const [bookings, totals] = await Promise.all([
+  const [bookingPage, totals] = await Promise.all([
     bookingListQueries.listAffectedBookings(pool, criteria),
     bookingListQueries.sumAffectedBookings(pool, criteria),
   ]);
-  return { ...mapPage(bookings, (booking) => serializeBooking(context, booking)), totals };
+  return { ...mapPage(bookingPage, (booking) => serializeBooking(context, booking)), totals };
 }
 
 export function closeAmenity(context, manager, amenityId, input) {
   return runInTransaction(context.pool, async (transaction) => {
-    const closure = await addClosure(context, transaction, { ...input, manager, amenityId });
+    const closure = await createClosure(context, transaction, { ...input, manager, amenityId });
     const cancelledCount = await cancelAffectedBookings(context, transaction, {
       manager,
       amenityId,

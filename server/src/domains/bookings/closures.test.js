@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import {
   BOOKING_DATE,
@@ -129,6 +130,14 @@ describe('DELETE /amenity-closures/:id', () => {
     await manager.client.delete(`/amenity-closures/${closure.id}`);
 
     expect(await findSlot(resident, amenity)).toMatchObject({ available: true });
+  });
+
+  it('returns 404 for an unknown id', async () => {
+    const manager = await createManager();
+
+    const response = await manager.client.delete(`/amenity-closures/${randomUUID()}`);
+
+    expect(response.status).toBe(404);
   });
 });
 

@@ -1,11 +1,5 @@
 import { CONVERSATION_CLOSED_CODE, MESSAGES_BY_CLOSED_REASON } from '@fanlight/contracts/conversations';
-import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
-
-export class ConversationNotFoundError extends NotFoundError {
-  constructor() {
-    super('This conversation is no longer available.');
-  }
-}
+import { ConflictError, ValidationError } from '../../errors.js';
 
 export class ConversationClosedError extends ConflictError {
   constructor(closedReason) {

@@ -6,12 +6,14 @@ import { deleteUserTargetNotifications } from '../notifications/notificationServ
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import { signThumbnailUrl } from '../uploads/photoUrls.js';
 import * as conversationQueries from './conversationQueries.js';
-import {
-  assertCandidatesReachable,
-  ConversationClosedError,
-  ConversationNotFoundError,
-} from './conversationRules.js';
+import { assertCandidatesReachable, ConversationClosedError } from './conversationRules.js';
 import * as memberQueries from './memberQueries.js';
+
+function assertConversationExists(conversation) {
+  if (!conversation) {
+    throw new NotFoundError('This conversation is no longer available.');
+  }
+}
 
 function serializeListingSummary(context, { photoId, ...listing }) {
   return { ...listing, thumbnailUrl: signThumbnailUrl(context, photoId) };
@@ -55,24 +57,20 @@ export async function getConversation(context, user, conversationId, database = 
     conversationId,
     userId: user.id,
   });
-  if (!conversation) {
-    throw new ConversationNotFoundError();
-  }
+  assertConversationExists(conversation);
   return {
     ...serializeConversation(context, conversation),
     members: conversation.members.map((member) => serializeUserSummary(context, member)),
   };
 }
 
-/** Holds off new messages and membership changes until `transaction` ends. Refuses a non-member. */
+/** Blocks new messages and membership changes until `transaction` ends. Refuses a non-member. */
 export async function lockConversation(transaction, { conversationId, userId }) {
   const conversation = await conversationQueries.findConversationForUpdate(transaction, {
     conversationId,
     userId,
   });
-  if (!conversation) {
-    throw new ConversationNotFoundError();
-  }
+  assertConversationExists(conversation);
   return conversation;
 }
 

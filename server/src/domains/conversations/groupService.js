@@ -17,7 +17,7 @@ async function lockGroup(transaction, member) {
   return conversation;
 }
 
-async function inviteMembers(context, transaction, { user, group, memberIds }) {
+async function addMembers(context, transaction, { user, group, memberIds }) {
   const candidates = await memberQueries.listMemberCandidates(transaction, {
     userId: user.id,
     candidateIds: memberIds,
@@ -54,7 +54,7 @@ export function createGroup(context, user, input) {
       userIds: [user.id],
       lastMessageAt: now,
     });
-    await inviteMembers(context, transaction, { user, group: { id, name }, memberIds: input.memberIds });
+    await addMembers(context, transaction, { user, group: { id, name }, memberIds: input.memberIds });
     return getConversation(context, user, id, transaction);
   });
 }
@@ -75,7 +75,7 @@ export function addGroupMembers(context, user, conversationId, input) {
     if (currentMemberIds.length + memberIds.length > MAX_GROUP_SIZE) {
       throw new ConflictError('group_full', GROUP_FULL_MESSAGE);
     }
-    await inviteMembers(context, transaction, { user, group, memberIds });
+    await addMembers(context, transaction, { user, group, memberIds });
     return getConversation(context, user, conversationId, transaction);
   });
 }

@@ -6,9 +6,8 @@ import { ConflictError } from '../../errors.js';
 import { notifyUsers } from '../notifications/notificationService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import * as conversationQueries from './conversationQueries.js';
-import { ConversationClosedError, ConversationNotFoundError } from './conversationRules.js';
+import { ConversationClosedError } from './conversationRules.js';
 import { getConversation } from './conversationService.js';
-import * as memberQueries from './memberQueries.js';
 import * as messageQueries from './messageQueries.js';
 
 function serializeMessage(context, { id, conversationId, sequence, senderId, sender, text, sentAt }) {
@@ -30,12 +29,9 @@ export async function listMessages(context, user, conversationId, page) {
     userId: user.id,
     page,
   });
-  // A page with rows already proves the membership.
+  // A page with rows already proves the membership. `getConversation` throws for a non-member.
   if (messagePage.items.length === 0) {
-    const memberIds = await memberQueries.listMemberIds(context.pool, conversationId);
-    if (!memberIds.includes(user.id)) {
-      throw new ConversationNotFoundError();
-    }
+    await getConversation(context, user, conversationId);
   }
   return mapPage(messagePage, (message) => serializeMessage(context, message));
 }

@@ -102,7 +102,7 @@ export function deleteRsvps(transaction, { eventIds, userId }) {
 }
 
 /** Locks the unfinished events that the user attends, and returns their ids. */
-export async function lockAttendedEvents(transaction, { userId, now }) {
+export async function listAttendedEventIdsForUpdate(transaction, { userId, now }) {
   const events = await queryRows(
     transaction,
     `SELECT id

@@ -65,15 +65,15 @@ export async function lockEvent(transaction, user, eventId) {
 }
 
 export async function listEvents({ pool, clock }, user, { period, ...page }) {
-  const filter = { viewer: user, now: clock.now(), page };
+  const criteria = { viewer: user, now: clock.now(), page };
   const eventPage = await (period === 'past'
-    ? eventQueries.listPastEvents(pool, filter)
-    : eventQueries.listUpcomingEvents(pool, filter));
+    ? eventQueries.listPastEvents(pool, criteria)
+    : eventQueries.listUpcomingEvents(pool, criteria));
   return mapPage(eventPage, (event) => serializeEvent(event, user));
 }
 
-export async function getEvent({ pool }, user, eventId) {
-  const event = await eventQueries.findEventById(pool, { eventId, viewer: user });
+export async function getEvent(context, user, eventId, database = context.pool) {
+  const event = await eventQueries.findEventById(database, { eventId, viewer: user });
   assertEventExists(event);
   return serializeEvent(event, user);
 }
@@ -83,29 +83,34 @@ export function createEvent(context, user, input) {
   assertValidTimes(input, now);
   return runInTransaction(context.pool, async (transaction) => {
     const { id } = await eventQueries.insertEvent(transaction, { ...input, now });
-    const event = await eventQueries.findEventById(transaction, { eventId: id, viewer: user });
+    const event = await getEvent(context, user, id, transaction);
     await notifyBuilding(context, transaction, buildNotification(event, user, 'New event'));
-    return serializeEvent(event, user);
+    return event;
   });
 }
 
 export function updateEvent(context, user, eventId, changes) {
   const now = context.clock.now();
   return runInTransaction(context.pool, async (transaction) => {
-    const previousEvent = await lockEvent(transaction, user, eventId);
-    assertEventOpen(previousEvent, now);
-    const event = { ...previousEvent, ...changes };
-    assertValidTimes(event, now);
-    assertCapacityCoversRsvps(event);
+    const event = await lockEvent(transaction, user, eventId);
+    assertEventOpen(event, now);
+    const updatedEvent = { ...event, ...changes };
+    assertValidTimes(updatedEvent, now);
+    assertCapacityCoversRsvps(updatedEvent);
 
-    const attendance = await eventQueries.updateEventDetails(transaction, event);
+    const attendance = await eventQueries.updateEventDetails(transaction, updatedEvent);
     transaction.afterCommit(() =>
       context.realtime.emitToRooms([BUILDING_ROOM], SOCKET_EVENTS.eventRsvp, attendance),
     );
-    if (NOTIFIED_FIELD_NAMES.some((name) => !isDeepStrictEqual(event[name], previousEvent[name]))) {
-      await notifyUsers(context, transaction, event.rsvpIds, buildNotification(event, user, 'Event changed'));
+    if (NOTIFIED_FIELD_NAMES.some((name) => !isDeepStrictEqual(updatedEvent[name], event[name]))) {
+      await notifyUsers(
+        context,
+        transaction,
+        updatedEvent.rsvpIds,
+        buildNotification(updatedEvent, user, 'Event changed'),
+      );
     }
-    return serializeEvent({ ...event, revision: attendance.revision }, user);
+    return serializeEvent({ ...updatedEvent, revision: attendance.revision }, user);
   });
 }
 

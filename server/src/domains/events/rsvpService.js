@@ -4,7 +4,7 @@ import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError } from '../../errors.js';
 import { BUILDING_ROOM } from '../../realtime/rooms.js';
-import { serializeUserSummary } from '../profiles/userSummary.js';
+import { serializeUserSummaryWithUnit } from '../profiles/userSummary.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
 import * as eventQueries from './eventQueries.js';
 import { assertEventOpen, getEvent, lockEvent, serializeEvent } from './eventService.js';
@@ -54,7 +54,10 @@ export function withdrawRsvp(context, user, eventId) {
 
 /** Withdraws the user from every event that has not ended. */
 export async function withdrawFutureRsvps(context, transaction, userId) {
-  const eventIds = await eventQueries.lockAttendedEvents(transaction, { userId, now: context.clock.now() });
+  const eventIds = await eventQueries.listAttendedEventIdsForUpdate(transaction, {
+    userId,
+    now: context.clock.now(),
+  });
   await deleteRsvps(context, transaction, { eventIds, userId });
 }
 
@@ -65,8 +68,7 @@ export async function listAttendees(context, user, eventId, page) {
     getEvent(context, user, eventId),
   ]);
   return mapPage(attendeePage, ({ summary, unitLabel, createdAt }) => ({
-    ...serializeUserSummary(context, summary),
-    unitLabel,
+    ...serializeUserSummaryWithUnit(context, summary, unitLabel),
     respondedAt: createdAt,
   }));
 }

@@ -1,7 +1,7 @@
-import { getHome } from './homeService.js';
+import * as homeService from './homeService.js';
 
 export function registerHomeRoutes(router, context) {
   router.get('/home', async (request, response) => {
-    response.json(await getHome(context, request.user));
+    response.json(await homeService.getHome(context, request.user));
   });
 }

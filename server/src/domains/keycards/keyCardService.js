@@ -10,8 +10,8 @@ import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../errors.js';
 import { recordAuditEntry } from '../audit/auditService.js';
 import { notifyUsers } from '../notifications/notificationService.js';
+import { serializeUserSummaryWithUnit } from '../profiles/userSummary.js';
 import { endUserSessions } from '../sessions/sessionService.js';
-import { serializeCardHolder } from './cardHolder.js';
 import * as keyCardQueries from './keyCardQueries.js';
 import { deriveHourKeys, generateSeed } from './keyDerivation.js';
 
@@ -28,10 +28,10 @@ const REISSUE = {
 };
 
 function serializeKeyCard(context, { holder, nameSortKey, unitLabel, ...card }) {
-  return { ...card, holder: serializeCardHolder(context, holder, unitLabel) };
+  return { ...card, holder: serializeUserSummaryWithUnit(context, holder, unitLabel) };
 }
 
-async function getKeyCard(context, database, cardId) {
+async function getKeyCard(context, cardId, database = context.pool) {
   const card = await keyCardQueries.findKeyCardById(database, { cardId, now: context.clock.now() });
   if (!card) {
     throw new NotFoundError('This key card no longer exists.');
@@ -83,8 +83,8 @@ export async function listActiveCredentials({ pool }, now) {
 }
 
 export async function listKeyCards(context, { state, search, ...page }) {
-  const filter = { now: context.clock.now(), state, search, page };
-  const cardPage = await keyCardQueries.listCurrentKeyCards(context.pool, filter);
+  const criteria = { now: context.clock.now(), state, search, page };
+  const cardPage = await keyCardQueries.listCurrentKeyCards(context.pool, criteria);
   return mapPage(cardPage, (card) => serializeKeyCard(context, card));
 }
 
@@ -106,16 +106,16 @@ async function recordCardChange(context, transaction, { manager, card, change: {
 
 export function revokeKeyCard(context, manager, cardId) {
   return runInTransaction(context.pool, async (transaction) => {
-    const { userId } = await getKeyCard(context, transaction, cardId);
+    const { userId } = await getKeyCard(context, cardId, transaction);
     await keyCardQueries.findHolderForUpdate(transaction, userId);
     // Read again under the lock: a concurrent reissue may have replaced this card.
-    const card = await getKeyCard(context, transaction, cardId);
+    const card = await getKeyCard(context, cardId, transaction);
     if (card.state === 'revoked') {
       return card;
     }
     await revokeUserKeyCard(context, transaction, userId);
     await recordCardChange(context, transaction, { manager, card, change: REVOCATION });
-    return getKeyCard(context, transaction, cardId);
+    return getKeyCard(context, cardId, transaction);
   });
 }
 
@@ -131,7 +131,7 @@ export function reissueKeyCard(context, manager, userId) {
     const { id } = await issueKeyCard(context, transaction, userId);
     // A stolen phone that stayed signed in would fetch the new card.
     await endUserSessions(context, transaction, { userId });
-    const card = await getKeyCard(context, transaction, id);
+    const card = await getKeyCard(context, id, transaction);
     await recordCardChange(context, transaction, { manager, card, change: REISSUE });
     return card;
   });

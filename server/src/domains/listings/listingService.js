@@ -4,7 +4,7 @@ import { ForbiddenError, NotFoundError } from '../../errors.js';
 import { deleteTargetNotifications } from '../notifications/notificationService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
-import { signPhotoUrl, signThumbnailUrl } from '../uploads/photoUrls.js';
+import { signPhotoUrls, signThumbnailUrls } from '../uploads/photoUrls.js';
 import { attachUploads, detachUploads } from '../uploads/uploadService.js';
 import * as listingQueries from './listingQueries.js';
 
@@ -14,12 +14,12 @@ function serializeListing(context, listing) {
   return {
     ...listing,
     seller: serializeUserSummary(context, listing.seller),
-    photoUrls: listing.photoIds.map((id) => signPhotoUrl(context, id)),
-    thumbnailUrls: listing.photoIds.map((id) => signThumbnailUrl(context, id)),
+    photoUrls: signPhotoUrls(context, listing.photoIds),
+    thumbnailUrls: signThumbnailUrls(context, listing.photoIds),
   };
 }
 
-function assertListingFound(listing) {
+function assertListingExists(listing) {
   if (!listing) {
     throw new NotFoundError('This listing is no longer available.');
   }
@@ -27,7 +27,7 @@ function assertListingFound(listing) {
 
 async function lockOwnListing(transaction, user, listingId) {
   const listing = await listingQueries.findVisibleListingForUpdate(transaction, { viewer: user, listingId });
-  assertListingFound(listing);
+  assertListingExists(listing);
   if (listing.sellerId !== user.id) {
     throw new ForbiddenError();
   }
@@ -35,18 +35,18 @@ async function lockOwnListing(transaction, user, listingId) {
 }
 
 export async function listListings(context, user, { filter, search, ...page }) {
-  const listings = await listingQueries.listVisibleListings(context.pool, {
+  const listingPage = await listingQueries.listVisibleListings(context.pool, {
     viewer: user,
     filter,
     search,
     page,
   });
-  return mapPage(listings, (listing) => serializeListing(context, listing));
+  return mapPage(listingPage, (listing) => serializeListing(context, listing));
 }
 
-export async function getListing(context, user, listingId) {
-  const listing = await listingQueries.findVisibleListing(context.pool, { viewer: user, listingId });
-  assertListingFound(listing);
+export async function getListing(context, user, listingId, database = context.pool) {
+  const listing = await listingQueries.findVisibleListing(database, { viewer: user, listingId });
+  assertListingExists(listing);
   return serializeListing(context, listing);
 }
 
@@ -59,8 +59,7 @@ export function createListing(context, user, input) {
       sellerId: user.id,
       createdAt: context.clock.now(),
     });
-    const listing = await listingQueries.findVisibleListing(transaction, { viewer: user, listingId });
-    return serializeListing(context, listing);
+    return getListing(context, user, listingId, transaction);
   });
 }
 

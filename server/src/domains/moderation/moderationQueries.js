@@ -6,7 +6,7 @@ const NEEDS_REVIEW = '(targets.hidden OR targets.report_count > 0)';
 const SELECT_TARGETS = `
   SELECT targets.target_type, targets.id, targets.author_id, authors.summary AS author, targets.title,
          targets.price_cents, targets.text, targets.photo_ids, targets.hidden, targets.report_count,
-         targets.created_at, targets.hidden::integer AS priority,
+         targets.created_at, targets.hidden::integer AS hidden_rank,
          ARRAY(
            SELECT json_build_object('reason', reason, 'count', count(*))
            FROM reports
@@ -26,14 +26,14 @@ export function listTargetsNeedingReview(database, page) {
     database,
     `${SELECT_TARGETS}
      WHERE ${NEEDS_REVIEW} AND (targets.hidden::integer, targets.created_at, targets.id) < ($1, $2, $3)
-     ORDER BY priority DESC, targets.created_at DESC, targets.id DESC
+     ORDER BY hidden_rank DESC, targets.created_at DESC, targets.id DESC
      LIMIT $4`,
     [],
-    { keyset: { priority: INTEGER_DESCENDING, createdAt: TIME_DESCENDING, id: ID_TIEBREAK }, page },
+    { keyset: { hiddenRank: INTEGER_DESCENDING, createdAt: TIME_DESCENDING, id: ID_TIEBREAK }, page },
   );
 }
 
-export function countTargetsNeedingReview(database) {
+export function summarizeTargetsNeedingReview(database) {
   return queryRow(
     database,
     `SELECT count(*)::integer AS count, count(*) FILTER (WHERE hidden)::integer AS hidden_count

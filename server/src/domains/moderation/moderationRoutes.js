@@ -29,8 +29,8 @@ export function registerModerationRoutes(router, context) {
 
   router.post('/reports', async (request, response) => {
     const input = parseInput(reportSchema, request.body);
-    const { report, isCreated } = await moderationService.createReport(context, request.user, input);
-    response.status(isCreated ? 201 : 200).json(report);
+    const { report, isNew } = await moderationService.createReport(context, request.user, input);
+    response.status(isNew ? 201 : 200).json(report);
   });
 
   registerDecisionRoutes(router, context, { path: '/posts', targetType: 'post' });

@@ -7,7 +7,7 @@ import { recordAuditEntry } from '../audit/auditService.js';
 import { removeListing } from '../listings/listingService.js';
 import { removePost } from '../posts/postService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
-import { signPhotoUrl, signThumbnailUrl } from '../uploads/photoUrls.js';
+import { signPhotoUrls, signThumbnailUrls } from '../uploads/photoUrls.js';
 import {
   notifyAuthorOfHiding,
   notifyAuthorOfRemoval,
@@ -16,12 +16,12 @@ import {
 } from './moderationNotifications.js';
 import * as moderationQueries from './moderationQueries.js';
 
-function serializeTarget(context, { priority, ...target }) {
+function serializeTarget(context, { hiddenRank, ...target }) {
   return {
     ...target,
     author: serializeUserSummary(context, target.author),
-    photoUrls: target.photoIds.map((id) => signPhotoUrl(context, id)),
-    thumbnailUrls: target.photoIds.map((id) => signThumbnailUrl(context, id)),
+    photoUrls: signPhotoUrls(context, target.photoIds),
+    thumbnailUrls: signThumbnailUrls(context, target.photoIds),
   };
 }
 
@@ -61,7 +61,7 @@ async function applyNewReport(context, transaction, target) {
 }
 
 /**
- * Returns `{ report, isCreated }`; a repeated report returns the stored one.
+ * Returns `{ report, isNew }`; a repeated report returns the stored one.
  * A hidden target is accepted, because the reporter's screen can predate the hiding.
  */
 export function createReport(context, user, { targetType, targetId, reason }) {
@@ -72,7 +72,7 @@ export function createReport(context, user, { targetType, targetId, reason }) {
     }
     const storedReport = await moderationQueries.findReport(transaction, { targetId, reporterId: user.id });
     if (storedReport) {
-      return { report: { ...storedReport, targetType }, isCreated: false };
+      return { report: { ...storedReport, targetType }, isNew: false };
     }
     const report = await moderationQueries.insertReport(transaction, {
       targetType,
@@ -82,18 +82,18 @@ export function createReport(context, user, { targetType, targetId, reason }) {
       now: context.clock.now(),
     });
     await applyNewReport(context, transaction, target);
-    return { report: { ...report, targetType }, isCreated: true };
+    return { report: { ...report, targetType }, isNew: true };
   });
 }
 
 export async function listReviewQueue(context, page) {
-  const targets = await moderationQueries.listTargetsNeedingReview(context.pool, page);
-  return mapPage(targets, (target) => serializeTarget(context, target));
+  const targetPage = await moderationQueries.listTargetsNeedingReview(context.pool, page);
+  return mapPage(targetPage, (target) => serializeTarget(context, target));
 }
 
 /** Returns `{ count, hiddenCount }` for the targets that await review. */
 export function getReportSummary({ pool }) {
-  return moderationQueries.countTargetsNeedingReview(pool);
+  return moderationQueries.summarizeTargetsNeedingReview(pool);
 }
 
 export function hideTarget(context, manager, targetKey) {

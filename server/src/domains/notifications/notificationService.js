@@ -66,7 +66,7 @@ export async function notifyBuilding(context, transaction, content) {
 }
 
 /** Replaces the text of the notifications about an edited record. No one is alerted again. */
-export function editTargetNotifications(transaction, targetId, { title, body }) {
+export function updateTargetNotifications(transaction, targetId, { title, body }) {
   return notificationQueries.updateTargetNotifications(transaction, {
     targetId,
     title,

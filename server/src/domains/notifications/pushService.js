@@ -3,7 +3,7 @@ import { max, subHours } from 'date-fns';
 import { UnauthenticatedError } from '../../errors.js';
 import { generateToken, hashToken } from '../../secrets.js';
 import { authenticateSession } from '../sessions/sessionService.js';
-import { listUnreadAlerts } from './inboxQueries.js';
+import * as inboxQueries from './inboxQueries.js';
 import * as pushQueries from './pushQueries.js';
 
 const MAX_ALERTS_PER_POLL = 20;
@@ -24,5 +24,7 @@ export async function listPendingAlerts(context, pushToken) {
   }
   const user = await authenticateSession(context, { userId: session.userId, sessionId: session.id });
   const since = max([session.createdAt, subHours(clock.now(), MAX_ALERT_AGE_HOURS)]);
-  return { items: await listUnreadAlerts(pool, { userId: user.id, since, limit: MAX_ALERTS_PER_POLL }) };
+  return {
+    items: await inboxQueries.listUnreadAlerts(pool, { userId: user.id, since, limit: MAX_ALERTS_PER_POLL }),
+  };
 }

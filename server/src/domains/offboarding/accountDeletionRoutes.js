@@ -2,7 +2,7 @@ import { accountDeletionSchema } from '@fanlight/contracts/offboarding';
 import { requireSignedInUser } from '../../http/authentication.js';
 import { parseInput } from '../../http/validation.js';
 import { createRateLimiter } from '../../rateLimits.js';
-import { deleteUserAccount } from './accountDeletionService.js';
+import * as accountDeletionService from './accountDeletionService.js';
 
 /** Open to a pending account too. */
 export function registerAccountDeletionRoutes(router, context) {
@@ -15,7 +15,7 @@ export function registerAccountDeletionRoutes(router, context) {
   router.post('/auth/delete-account', requireSignedInUser(context), async (request, response) => {
     const { password } = parseInput(accountDeletionSchema, request.body);
     await attemptLimiter.countAttempt(request.user.id);
-    await deleteUserAccount(context, request.user, password);
+    await accountDeletionService.deleteUserAccount(context, request.user, password);
     response.status(204).end();
   });
 }

@@ -9,7 +9,7 @@ import * as offboardingQueries from './offboardingQueries.js';
 
 export async function previewMoveOut(context, userId) {
   const [user, effects] = await Promise.all([
-    getUser(context, context.pool, userId),
+    getUser(context, userId),
     offboardingQueries.countMoveOutEffects(context.pool, { userId, now: context.clock.now() }),
   ]);
   return { user, ...effects };
@@ -27,7 +27,7 @@ export async function applyMoveOut(context, transaction, { userId, actorId }) {
 export function moveOutUser(context, manager, userId) {
   return runInTransaction(context.pool, async (transaction) => {
     assertUserStatus(await lockUser(transaction, userId), ['active', 'suspended']);
-    const { status, unitLabel } = await getUser(context, transaction, userId);
+    const { status, unitLabel } = await getUser(context, userId, transaction);
     await applyMoveOut(context, transaction, { userId, actorId: manager.id });
 
     const isRepeat = status === 'suspended' && unitLabel === null;
@@ -40,6 +40,6 @@ export function moveOutUser(context, manager, userId) {
         detail,
       });
     }
-    return getUser(context, transaction, userId);
+    return getUser(context, userId, transaction);
   });
 }

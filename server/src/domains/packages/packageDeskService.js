@@ -4,7 +4,7 @@ import { notifyUsers } from '../notifications/notificationService.js';
 import { resolveUnit } from '../units/unitService.js';
 import { attachUploads, detachUploads } from '../uploads/uploadService.js';
 import * as packageQueries from './packageQueries.js';
-import { assertPackageVisible, listRecipientIds, serializePackage } from './packageService.js';
+import { listRecipientIds, lockPackage, serializePackage } from './packageService.js';
 
 const NO_COLLECTION = { collectorId: null, collectorName: null, releasedBy: null, collectedAt: null };
 
@@ -16,7 +16,7 @@ function notifyRecipients(context, transaction, parcel, content) {
   return notifyUsers(context, transaction, listRecipientIds(parcel), buildNotification(parcel, content));
 }
 
-async function notifyCollection(context, transaction, parcel) {
+async function notifyOfCollection(context, transaction, parcel) {
   const { carrier, collectorId, collectorName } = parcel;
   const title = 'Package collected';
   await notifyRecipients(context, transaction, parcel, {
@@ -32,15 +32,14 @@ async function notifyCollection(context, transaction, parcel) {
 }
 
 async function lockWaitingPackage(transaction, user, packageId) {
-  const parcel = await packageQueries.findPackageForUpdate(transaction, packageId);
-  assertPackageVisible(parcel, user);
+  const parcel = await lockPackage(transaction, user, packageId);
   if (parcel.status === 'collected') {
     throw new ConflictError('package_collected', 'This package has already been collected.');
   }
   return parcel;
 }
 
-export function logPackage(context, user, input) {
+export function createPackage(context, user, input) {
   return runInTransaction(context.pool, async (transaction) => {
     const unit = await resolveUnit(transaction, input.unitId);
     await attachUploads(transaction, { ownerId: user.id, fieldName: 'photoId', uploadIds: [input.photoId] });
@@ -72,15 +71,14 @@ export function recordCollection(context, user, packageId, { collectorId, collec
       collectedAt: context.clock.now(),
     });
     const parcel = await packageQueries.findPackageById(transaction, packageId);
-    await notifyCollection(context, transaction, parcel);
+    await notifyOfCollection(context, transaction, parcel);
     return serializePackage(context, parcel);
   });
 }
 
 export function undoCollection(context, user, packageId) {
   return runInTransaction(context.pool, async (transaction) => {
-    const parcel = await packageQueries.findPackageForUpdate(transaction, packageId);
-    assertPackageVisible(parcel, user);
+    const parcel = await lockPackage(transaction, user, packageId);
     if (parcel.status === 'waiting') {
       return serializePackage(context, parcel);
     }

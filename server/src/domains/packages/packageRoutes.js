@@ -12,7 +12,7 @@ export function registerPackageRoutes(router, context) {
 
   router.post('/packages', requireStaff, async (request, response) => {
     const input = parseInput(packageSchema, request.body);
-    response.status(201).json(await packageDeskService.logPackage(context, request.user, input));
+    response.status(201).json(await packageDeskService.createPackage(context, request.user, input));
   });
 
   router.get('/packages/:id', async (request, response) => {

@@ -12,7 +12,7 @@ export function listRecipientIds(parcel) {
   return parcel.recipients.map((recipient) => recipient.id);
 }
 
-export function assertPackageVisible(parcel, user) {
+function assertPackageVisible(parcel, user) {
   if (!parcel || !(hasStaffAccess(user) || listRecipientIds(parcel).includes(user.id))) {
     throw new NotFoundError('This package is no longer listed.');
   }
@@ -27,16 +27,16 @@ export function serializePackage(context, parcel) {
   };
 }
 
-function findPackagePage(pool, user, { status, search, ...page }) {
-  const filter = { userId: user.id, search, page };
+function listVisiblePackages(pool, user, { status, search, ...page }) {
+  const criteria = { userId: user.id, search, page };
   if (hasStaffAccess(user)) {
     return status === 'waiting'
-      ? packageQueries.listWaitingPackages(pool, filter)
-      : packageQueries.listCollectedPackages(pool, filter);
+      ? packageQueries.listWaitingPackages(pool, criteria)
+      : packageQueries.listCollectedPackages(pool, criteria);
   }
   return status === 'waiting'
-    ? packageQueries.listWaitingPackagesByRecipient(pool, filter)
-    : packageQueries.listCollectedPackagesByRecipient(pool, filter);
+    ? packageQueries.listWaitingPackagesByRecipient(pool, criteria)
+    : packageQueries.listCollectedPackagesByRecipient(pool, criteria);
 }
 
 function countPackages({ pool, clock }, user) {
@@ -49,7 +49,7 @@ function countPackages({ pool, clock }, user) {
 /** Staff get the building's packages, and a resident gets their own. `counts` ignores the search. */
 export async function listPackages(context, user, query) {
   const [packagePage, counts] = await Promise.all([
-    findPackagePage(context.pool, user, query),
+    listVisiblePackages(context.pool, user, query),
     countPackages(context, user),
   ]);
   return { ...mapPage(packagePage, (parcel) => serializePackage(context, parcel)), counts };
@@ -57,8 +57,8 @@ export async function listPackages(context, user, query) {
 
 /** Returns the newest `limit` packages that wait for `user` as a recipient. */
 export async function listWaitingPackages(context, user, limit) {
-  const filter = { userId: user.id, search: '', page: { limit } };
-  const { items } = await packageQueries.listWaitingPackagesByRecipient(context.pool, filter);
+  const criteria = { userId: user.id, search: '', page: { limit } };
+  const { items } = await packageQueries.listWaitingPackagesByRecipient(context.pool, criteria);
   return items.map((parcel) => serializePackage(context, parcel));
 }
 
@@ -70,6 +70,12 @@ export async function getPackage(context, user, packageId) {
   const parcel = await packageQueries.findPackageById(context.pool, packageId);
   assertPackageVisible(parcel, user);
   return serializePackage(context, parcel);
+}
+
+export async function lockPackage(transaction, user, packageId) {
+  const parcel = await packageQueries.findPackageForUpdate(transaction, packageId);
+  assertPackageVisible(parcel, user);
+  return parcel;
 }
 
 /** The records stay. A photo goes because its shipping label names the recipient. */

@@ -10,7 +10,7 @@ const SELECT_ENTRIES = `
   JOIN users payers ON payers.id = entries.payer_id
   JOIN units ON units.id = entries.unit_id`;
 
-const NEWEST_FIRST = { createdAt: TIME_DESCENDING, id: ID_TIEBREAK };
+const LATEST_FIRST = { createdAt: TIME_DESCENDING, id: ID_TIEBREAK };
 
 export function insertAccountEntry(database, entry) {
   return executeStatement(
@@ -40,7 +40,7 @@ export function listPayerEntries(database, { payerId, page }) {
      ORDER BY entries.created_at DESC, entries.id DESC
      LIMIT $4`,
     [payerId],
-    { keyset: NEWEST_FIRST, page },
+    { keyset: LATEST_FIRST, page },
   );
 }
 
@@ -53,7 +53,7 @@ export function listPeriodEntries(database, { period, page }) {
      ORDER BY entries.created_at DESC, entries.id DESC
      LIMIT $5`,
     [period.start, period.end],
-    { keyset: NEWEST_FIRST, page },
+    { keyset: LATEST_FIRST, page },
   );
 }
 

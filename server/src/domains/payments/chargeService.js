@@ -9,11 +9,11 @@ export function listOwnCharges({ pool }, user, page) {
 
 export async function listBuildingCharges({ pool }, manager, { month, ...page }) {
   const period = getMonthRange(month, manager.timeZone);
-  const [entries, totals] = await Promise.all([
+  const [entryPage, totals] = await Promise.all([
     accountEntryQueries.listPeriodEntries(pool, { period, page }),
     accountEntryQueries.sumPeriodEntries(pool, period),
   ]);
-  return { ...entries, totals };
+  return { ...entryPage, totals };
 }
 
 /** The file is wrapped in JSON because HTTP clients strip the byte order mark from a text response. */

@@ -1,4 +1,4 @@
-import { insertAccountEntry } from './accountEntryQueries.js';
+import * as accountEntryQueries from './accountEntryQueries.js';
 
 /**
  * The production PaymentGateway: it posts each fee to the account of the payer's unit.
@@ -10,12 +10,16 @@ import { insertAccountEntry } from './accountEntryQueries.js';
 export function createUnitAccountGateway() {
   return {
     async chargePayment({ transaction, idempotencyKey, payment, now }) {
-      await insertAccountEntry(transaction, { ...payment, idempotencyKey, createdAt: now });
+      await accountEntryQueries.insertAccountEntry(transaction, {
+        ...payment,
+        idempotencyKey,
+        createdAt: now,
+      });
       return { isApproved: true };
     },
 
     async refundPayment({ transaction, idempotencyKey, payment, now }) {
-      await insertAccountEntry(transaction, {
+      await accountEntryQueries.insertAccountEntry(transaction, {
         ...payment,
         amountCents: -payment.amountCents,
         idempotencyKey,

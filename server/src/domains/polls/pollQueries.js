@@ -16,8 +16,10 @@ export function findPollById(database, { pollId, userId }) {
   return queryRow(database, `${SELECT_POLLS} WHERE polls.id = $2`, [userId, pollId]);
 }
 
-export function lockPoll(transaction, pollId) {
-  return executeStatement(transaction, 'SELECT id FROM polls WHERE id = $1 FOR UPDATE', [pollId]);
+/** Reads in a second statement, so that the result includes a vote committed during the wait for the lock. */
+export async function findPollForUpdate(transaction, { pollId, userId }) {
+  await executeStatement(transaction, 'SELECT id FROM polls WHERE id = $1 FOR UPDATE', [pollId]);
+  return findPollById(transaction, { pollId, userId });
 }
 
 /** The latest closing time comes first, which puts open polls ahead of closed ones. */
@@ -73,11 +75,7 @@ export function closePoll(database, { pollId, now }) {
   ]);
 }
 
+/** Returns `{ id }`, or null when there is no such poll. */
 export function deletePoll(database, pollId) {
-  return executeStatement(
-    database,
-    `WITH deleted_notifications AS (DELETE FROM notifications WHERE target_type = 'poll' AND target_id = $1)
-     DELETE FROM polls WHERE id = $1`,
-    [pollId],
-  );
+  return queryRow(database, 'DELETE FROM polls WHERE id = $1 RETURNING id', [pollId]);
 }

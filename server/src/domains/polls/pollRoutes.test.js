@@ -188,6 +188,16 @@ describe('managing polls', () => {
     expect((await manager.client.get(`/polls/${poll.id}`)).status).toBe(404);
   });
 
+  it('deletes the notification of a deleted poll', async () => {
+    const manager = await createManager();
+    const resident = await createResident();
+    const poll = await createPoll();
+
+    await manager.client.delete(`/polls/${poll.id}`);
+
+    expect(await listNotifications(resident)).toEqual([]);
+  });
+
   it.each([
     ['post', '/polls'],
     ['post', '/polls/:id/close'],

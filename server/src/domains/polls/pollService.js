@@ -4,13 +4,21 @@ import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
 import { BUILDING_ROOM } from '../../realtime/rooms.js';
-import { notifyBuilding } from '../notifications/notificationService.js';
+import { deleteTargetNotifications, notifyBuilding } from '../notifications/notificationService.js';
 import * as pollQueries from './pollQueries.js';
 
-const POLL_NOT_FOUND_MESSAGE = 'This poll is no longer available.';
+function assertPollExists(poll) {
+  if (!poll) {
+    throw new NotFoundError('This poll is no longer available.');
+  }
+}
+
+function isPollClosed(poll, now) {
+  return !isAfter(poll.closesAt, now);
+}
 
 function serializePoll({ clock }, user, poll) {
-  const isClosed = !isAfter(poll.closesAt, clock.now());
+  const isClosed = isPollClosed(poll, clock.now());
   const areCountsVisible = poll.hasVoted || isClosed;
   return {
     ...poll,
@@ -26,16 +34,22 @@ function buildVotesEvent({ id, options, totalVotes, closesAt, isClosed }) {
   return { pollId: id, options, totalVotes, closesAt, isClosed };
 }
 
-function assertVoteAllowed(poll, optionId) {
+function assertVoteAllowed(poll, { optionId, now }) {
   if (poll.hasVoted) {
     throw new ConflictError('already_voted', 'You have already voted in this poll.');
   }
-  if (poll.isClosed) {
+  if (isPollClosed(poll, now)) {
     throw new ConflictError('poll_closed', 'Voting has closed.');
   }
   if (!poll.options.some((option) => option.id === optionId)) {
     throw new ValidationError({ optionId: 'Choose one of the options.' });
   }
+}
+
+async function lockPoll(transaction, user, pollId) {
+  const poll = await pollQueries.findPollForUpdate(transaction, { pollId, userId: user.id });
+  assertPollExists(poll);
+  return poll;
 }
 
 export async function listPolls(context, user, page) {
@@ -45,9 +59,7 @@ export async function listPolls(context, user, page) {
 
 export async function getPoll(context, user, pollId, database = context.pool) {
   const poll = await pollQueries.findPollById(database, { pollId, userId: user.id });
-  if (!poll) {
-    throw new NotFoundError(POLL_NOT_FOUND_MESSAGE);
-  }
+  assertPollExists(poll);
   return serializePoll(context, user, poll);
 }
 
@@ -72,8 +84,8 @@ export function createPoll(context, user, input) {
 
 export function castVote(context, user, pollId, { optionId }) {
   return runInTransaction(context.pool, async (transaction) => {
-    await pollQueries.lockPoll(transaction, pollId);
-    assertVoteAllowed(await getPoll(context, user, pollId, transaction), optionId);
+    const lockedPoll = await lockPoll(transaction, user, pollId);
+    assertVoteAllowed(lockedPoll, { optionId, now: context.clock.now() });
     await pollQueries.insertVote(transaction, { pollId, userId: user.id, optionId });
 
     const poll = await getPoll(context, user, pollId, transaction);
@@ -92,9 +104,9 @@ export async function closePoll(context, user, pollId) {
   return poll;
 }
 
-export async function deletePoll({ pool }, pollId) {
-  const deletedCount = await pollQueries.deletePoll(pool, pollId);
-  if (deletedCount === 0) {
-    throw new NotFoundError(POLL_NOT_FOUND_MESSAGE);
-  }
+export function deletePoll({ pool }, pollId) {
+  return runInTransaction(pool, async (transaction) => {
+    assertPollExists(await pollQueries.deletePoll(transaction, pollId));
+    await deleteTargetNotifications(transaction, pollId);
+  });
 }

@@ -8,7 +8,7 @@ import { notifyUsers } from '../notifications/notificationService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
 import * as postCommentQueries from './postCommentQueries.js';
-import { getPost, lockVisiblePost } from './postService.js';
+import { getPost, lockPost } from './postService.js';
 
 function serializeComment(context, comment) {
   return { ...comment, author: serializeUserSummary(context, comment.author) };
@@ -35,18 +35,18 @@ async function notifyPostAuthor(context, transaction, { post, comment }) {
 /** Newest first. */
 export async function listComments(context, user, postId, page) {
   const post = await getPost(context, user, postId);
-  const comments = await postCommentQueries.listVisibleComments(context.pool, {
+  const commentPage = await postCommentQueries.listVisibleComments(context.pool, {
     viewerId: user.id,
     postId: post.id,
     page,
   });
-  return mapPage(comments, (comment) => serializeComment(context, comment));
+  return mapPage(commentPage, (comment) => serializeComment(context, comment));
 }
 
 export function createComment(context, user, postId, { text }) {
   return runInTransaction(context.pool, async (transaction) => {
     await lockActiveUser(transaction, user.id);
-    const post = await lockVisiblePost(transaction, user, postId);
+    const post = await lockPost(transaction, user, postId);
     const comment = await postCommentQueries.insertComment(transaction, {
       postId,
       authorId: user.id,
@@ -65,7 +65,7 @@ export function deleteComment(context, user, commentId) {
     if (!comment) {
       throw new NotFoundError('This comment is no longer available.');
     }
-    await lockVisiblePost(transaction, user, comment.postId);
+    await lockPost(transaction, user, comment.postId);
     const isAuthor = comment.authorId === user.id;
     if (!isAuthor && !isManager(user)) {
       throw new ForbiddenError();

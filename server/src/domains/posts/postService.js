@@ -4,41 +4,41 @@ import { ForbiddenError, NotFoundError } from '../../errors.js';
 import { deleteTargetNotifications } from '../notifications/notificationService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
-import { signPhotoUrl, signThumbnailUrl } from '../uploads/photoUrls.js';
+import { signPhotoUrls, signThumbnailUrls } from '../uploads/photoUrls.js';
 import { attachUploads, detachUploads } from '../uploads/uploadService.js';
-import { deleteCommentsByAuthor } from './postCommentQueries.js';
+import * as postCommentQueries from './postCommentQueries.js';
 import * as postQueries from './postQueries.js';
 
 function serializePost(context, post) {
   return {
     ...post,
     author: serializeUserSummary(context, post.author),
-    imageUrls: post.imageIds.map((id) => signPhotoUrl(context, id)),
-    thumbnailUrls: post.imageIds.map((id) => signThumbnailUrl(context, id)),
+    imageUrls: signPhotoUrls(context, post.imageIds),
+    thumbnailUrls: signThumbnailUrls(context, post.imageIds),
   };
 }
 
-function assertPostFound(post) {
+function assertPostExists(post) {
   if (!post) {
     throw new NotFoundError('This post is no longer available.');
   }
 }
 
 /** Returns the post, locked so that it cannot be deleted or hidden before the transaction ends. */
-export async function lockVisiblePost(transaction, user, postId) {
+export async function lockPost(transaction, user, postId) {
   const post = await postQueries.findVisiblePostForUpdate(transaction, { viewer: user, postId });
-  assertPostFound(post);
+  assertPostExists(post);
   return post;
 }
 
 export async function listPosts(context, user, page) {
-  const posts = await postQueries.listVisiblePosts(context.pool, { viewer: user, page });
-  return mapPage(posts, (post) => serializePost(context, post));
+  const postPage = await postQueries.listVisiblePosts(context.pool, { viewer: user, page });
+  return mapPage(postPage, (post) => serializePost(context, post));
 }
 
-export async function getPost(context, user, postId) {
-  const post = await postQueries.findVisiblePost(context.pool, { viewer: user, postId });
-  assertPostFound(post);
+export async function getPost(context, user, postId, database = context.pool) {
+  const post = await postQueries.findVisiblePost(database, { viewer: user, postId });
+  assertPostExists(post);
   return serializePost(context, post);
 }
 
@@ -52,7 +52,7 @@ export function createPost(context, user, { text, imageIds }) {
       imageIds,
       now: context.clock.now(),
     });
-    return serializePost(context, await postQueries.findVisiblePost(transaction, { viewer: user, postId }));
+    return getPost(context, user, postId, transaction);
   });
 }
 
@@ -65,7 +65,7 @@ export async function removePost(transaction, postId) {
 
 export function deleteOwnPost({ pool }, user, postId) {
   return runInTransaction(pool, async (transaction) => {
-    const post = await lockVisiblePost(transaction, user, postId);
+    const post = await lockPost(transaction, user, postId);
     if (post.authorId !== user.id) {
       throw new ForbiddenError();
     }
@@ -75,7 +75,7 @@ export function deleteOwnPost({ pool }, user, postId) {
 
 export function likePost(context, user, postId) {
   return runInTransaction(context.pool, async (transaction) => {
-    const post = await lockVisiblePost(transaction, user, postId);
+    const post = await lockPost(transaction, user, postId);
     const insertedCount = await postQueries.insertLike(transaction, { postId, userId: user.id });
     return serializePost(context, { ...post, isLiked: true, likeCount: post.likeCount + insertedCount });
   });
@@ -83,7 +83,7 @@ export function likePost(context, user, postId) {
 
 export function unlikePost({ pool }, user, postId) {
   return runInTransaction(pool, async (transaction) => {
-    await lockVisiblePost(transaction, user, postId);
+    await lockPost(transaction, user, postId);
     await postQueries.deleteLike(transaction, { postId, userId: user.id });
   });
 }
@@ -94,6 +94,6 @@ export async function erasePostData(transaction, userId) {
   for (const { imageIds } of posts) {
     await detachUploads(transaction, imageIds);
   }
-  await deleteCommentsByAuthor(transaction, userId);
+  await postCommentQueries.deleteCommentsByAuthor(transaction, userId);
   await postQueries.deleteLikesByUser(transaction, userId);
 }

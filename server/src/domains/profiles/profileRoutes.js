@@ -4,11 +4,11 @@ import * as profileService from './profileService.js';
 
 export function registerProfileRoutes(router, context) {
   router.get('/me', async (request, response) => {
-    response.json(await profileService.getProfile(context, context.pool, request.user.id));
+    response.json(await profileService.getOwnProfile(context, request.user.id));
   });
 
   router.patch('/me', async (request, response) => {
     const changes = parsePartialInput(profileSchema, request.body);
-    response.json(await profileService.saveProfileChanges(context, request.user, changes));
+    response.json(await profileService.updateOwnProfile(context, request.user, changes));
   });
 }

@@ -5,12 +5,12 @@ import { attachUploads } from '../uploads/uploadService.js';
 import * as profileQueries from './profileQueries.js';
 
 /** Returns the user's own record, with the building settings that the phone needs offline. */
-export async function getProfile(context, database, userId) {
+export async function getOwnProfile(context, userId, database = context.pool) {
   const profile = await profileQueries.findProfile(database, userId);
   return { ...profile, avatarUrl: signThumbnailUrl(context, profile.avatarId) };
 }
 
-export function saveProfileChanges(context, user, changes) {
+export function updateOwnProfile(context, user, changes) {
   return runInTransaction(context.pool, async (transaction) => {
     // The account can be suspended or deleted after the request was authenticated.
     const profile = await profileQueries.findActiveProfileForUpdate(transaction, user.id);
@@ -25,6 +25,6 @@ export function saveProfileChanges(context, user, changes) {
       previousIds: [profile.avatarId],
     });
     await profileQueries.updateProfileDetails(transaction, updatedProfile);
-    return getProfile(context, transaction, user.id);
+    return getOwnProfile(context, user.id, transaction);
   });
 }

@@ -8,3 +8,8 @@ export function serializeUserSummary(context, summary) {
   const { id, name, role, unitLabel, avatarId } = summary;
   return { id, name, role, unitLabel, avatarUrl: signThumbnailUrl(context, avatarId) };
 }
+
+/** A summary for staff, who see the unit even when the user hides it from neighbors. Keeps null. */
+export function serializeUserSummaryWithUnit(context, summary, unitLabel) {
+  return summary && { ...serializeUserSummary(context, summary), unitLabel };
+}

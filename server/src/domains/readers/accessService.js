@@ -1,7 +1,7 @@
 import { parsePayload } from '@fanlight/contracts/keycards';
 import { mapPage } from '../../db/pagination.js';
 import { hashToken } from '../../secrets.js';
-import { serializeCardHolder } from '../keycards/cardHolder.js';
+import { serializeUserSummaryWithUnit } from '../profiles/userSummary.js';
 import { decideAccess } from './accessDecision.js';
 import * as accessQueries from './accessQueries.js';
 import { InvalidReaderTokenError } from './readerService.js';
@@ -28,7 +28,7 @@ export async function verifyStaffScan(context, user, payloadText) {
   const card = payload && (await accessQueries.findCardWithHolder(context.pool, payload.cardId));
   const { granted, reason, holderId } = decideAccess(payload, card, now);
   await accessQueries.insertAccessEvent(context.pool, { scannedBy: user.id, holderId, reason, now });
-  const holder = holderId ? serializeCardHolder(context, card.holder, card.unitLabel) : null;
+  const holder = holderId ? serializeUserSummaryWithUnit(context, card.holder, card.unitLabel) : null;
   return { granted, reason, holder };
 }
 
@@ -38,6 +38,6 @@ export async function listAccessEvents(context, { result, search, ...page }) {
     : await accessQueries.listAccessEvents(context.pool, { result, page });
   return mapPage(eventPage, ({ holder, unitLabel, ...event }) => ({
     ...event,
-    holder: serializeCardHolder(context, holder, unitLabel),
+    holder: serializeUserSummaryWithUnit(context, holder, unitLabel),
   }));
 }

@@ -1,7 +1,7 @@
 import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
 import { getUserRoom, STAFF_ROOM } from '../../realtime/rooms.js';
 import { notifyRoles, notifyUsers } from '../notifications/notificationService.js';
-import { isActiveStaffMember } from './requestUserQueries.js';
+import * as requestUserQueries from './requestUserQueries.js';
 
 const STAFF_ROLES = ['staff', 'manager'];
 
@@ -12,7 +12,7 @@ const PHRASES_BY_STATUS = {
   cancelled: 'was cancelled',
 };
 
-function buildContent({ request, actor, title, body = request.description }) {
+function buildNotification({ request, actor, title, body = request.description }) {
   return {
     category: 'requests',
     title,
@@ -25,7 +25,8 @@ function buildContent({ request, actor, title, body = request.description }) {
 
 /** Returns the resident and the assignee, unless the assignee has since been suspended or left the staff. */
 async function listParticipantIds(transaction, { residentId, assigneeId }) {
-  const hasActiveAssignee = assigneeId !== null && (await isActiveStaffMember(transaction, assigneeId));
+  const hasActiveAssignee =
+    assigneeId !== null && (await requestUserQueries.isActiveStaffMember(transaction, assigneeId));
   return hasActiveAssignee ? [residentId, assigneeId] : [residentId];
 }
 
@@ -39,36 +40,46 @@ function emitStatus({ realtime }, transaction, { id, number, status, residentId 
   );
 }
 
-export async function announceNewRequest(context, transaction, { request, actor }) {
+export async function notifyOfNewRequest(context, transaction, { request, actor }) {
   emitStatus(context, transaction, request);
   if (request.residentId !== actor.id) {
     const title = `${actor.name} filed request #${request.number} for you`;
-    await notifyUsers(context, transaction, [request.residentId], buildContent({ request, actor, title }));
+    await notifyUsers(
+      context,
+      transaction,
+      [request.residentId],
+      buildNotification({ request, actor, title }),
+    );
   }
   if (request.priority === 'urgent') {
     const title = request.unitLabel ? `Urgent request in unit ${request.unitLabel}` : 'Urgent request';
-    await notifyRoles(context, transaction, STAFF_ROLES, buildContent({ request, actor, title }));
+    await notifyRoles(context, transaction, STAFF_ROLES, buildNotification({ request, actor, title }));
   }
 }
 
-export async function announceStatusChange(context, transaction, { request, actor }) {
+export async function notifyOfStatusChange(context, transaction, { request, actor }) {
   emitStatus(context, transaction, request);
   const title = `Request #${request.number} ${PHRASES_BY_STATUS[request.status]}`;
   const participantIds = await listParticipantIds(transaction, request);
-  await notifyUsers(context, transaction, participantIds, buildContent({ request, actor, title }));
+  await notifyUsers(context, transaction, participantIds, buildNotification({ request, actor, title }));
 }
 
-export async function announceAssignment(context, transaction, { request, actor }) {
+export async function notifyOfAssignment(context, transaction, { request, actor }) {
   emitStatus(context, transaction, request);
   if (request.assigneeId) {
     const title = `Request #${request.number} was assigned to you`;
-    await notifyUsers(context, transaction, [request.assigneeId], buildContent({ request, actor, title }));
+    await notifyUsers(
+      context,
+      transaction,
+      [request.assigneeId],
+      buildNotification({ request, actor, title }),
+    );
   }
 }
 
-export async function announceComment(context, transaction, { request, actor, text }) {
+export async function notifyOfComment(context, transaction, { request, actor, text }) {
   const title = `${actor.name} commented on request #${request.number}`;
-  const content = buildContent({ request, actor, title, body: text });
+  const content = buildNotification({ request, actor, title, body: text });
   const participantIds = await listParticipantIds(transaction, request);
   if (participantIds.some((userId) => userId !== actor.id)) {
     await notifyUsers(context, transaction, participantIds, content);

@@ -8,7 +8,7 @@ import {
 import { requireStaff } from '../../http/authentication.js';
 import { parseInput } from '../../http/validation.js';
 import * as requestService from './requestService.js';
-import * as workflowService from './requestWorkflowService.js';
+import * as requestWorkflowService from './requestWorkflowService.js';
 
 export function registerRequestRoutes(router, context) {
   router.get('/requests', async (request, response) => {
@@ -22,7 +22,7 @@ export function registerRequestRoutes(router, context) {
   });
 
   router.get('/requests/assignees', requireStaff, async (_request, response) => {
-    response.json(await workflowService.listAssignees(context));
+    response.json(await requestWorkflowService.listAssignees(context));
   });
 
   router.get('/requests/:id', async (request, response) => {
@@ -31,17 +31,21 @@ export function registerRequestRoutes(router, context) {
 
   router.post('/requests/:id/status', async (request, response) => {
     const input = parseInput(requestStatusSchema, request.body);
-    response.json(await workflowService.changeRequestStatus(context, request.user, request.params.id, input));
+    response.json(
+      await requestWorkflowService.changeRequestStatus(context, request.user, request.params.id, input),
+    );
   });
 
   router.post('/requests/:id/assign', requireStaff, async (request, response) => {
     const input = parseInput(requestAssignmentSchema, request.body);
-    response.json(await workflowService.assignRequest(context, request.user, request.params.id, input));
+    response.json(
+      await requestWorkflowService.assignRequest(context, request.user, request.params.id, input),
+    );
   });
 
   router.post('/requests/:id/comments', async (request, response) => {
     const input = parseInput(requestCommentSchema, request.body);
-    const comment = await requestService.addRequestComment(context, request.user, request.params.id, input);
+    const comment = await requestService.createComment(context, request.user, request.params.id, input);
     response.status(201).json(comment);
   });
 }

@@ -1,13 +1,13 @@
 import { serializeUserSummary } from '../profiles/userSummary.js';
-import { signPhotoUrl, signThumbnailUrl } from '../uploads/photoUrls.js';
+import { signPhotoUrls, signThumbnailUrls } from '../uploads/photoUrls.js';
 
 export function serializeRequest(context, row) {
   const { priorityRank, openRank, ...request } = row;
   return {
     ...request,
     assignee: serializeUserSummary(context, request.assignee),
-    photoUrls: request.photoIds.map((photoId) => signPhotoUrl(context, photoId)),
-    thumbnailUrls: request.photoIds.map((photoId) => signThumbnailUrl(context, photoId)),
+    photoUrls: signPhotoUrls(context, request.photoIds),
+    thumbnailUrls: signThumbnailUrls(context, request.photoIds),
   };
 }
 

@@ -6,11 +6,11 @@ import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from '../../errors.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
 import { attachUploads } from '../uploads/uploadService.js';
-import * as activityQueries from './requestActivityQueries.js';
-import { announceComment, announceNewRequest } from './requestNotifications.js';
+import * as requestActivityQueries from './requestActivityQueries.js';
+import { notifyOfComment, notifyOfNewRequest } from './requestNotifications.js';
 import * as requestQueries from './requestQueries.js';
 import { serializeComment, serializeRequest } from './requestSerializers.js';
-import { findActiveUserForShare } from './requestUserQueries.js';
+import * as requestUserQueries from './requestUserQueries.js';
 
 export function assertRequestVisible(request, user) {
   if (!request || (request.residentId !== user.id && !hasStaffAccess(user))) {
@@ -19,9 +19,9 @@ export function assertRequestVisible(request, user) {
 }
 
 /** Returns the API's record for the row `request`, with its history and comments. */
-export async function loadRequestDetails(context, database, request) {
-  const history = await activityQueries.listHistoryEntries(database, request.id);
-  const comments = await activityQueries.listComments(database, request.id);
+export async function getRequestDetails(context, database, request) {
+  const history = await requestActivityQueries.listHistoryEntries(database, request.id);
+  const comments = await requestActivityQueries.listComments(database, request.id);
   return {
     ...serializeRequest(context, request),
     history,
@@ -69,7 +69,13 @@ export function getRequestQueueSummary({ pool }) {
 export async function getRequest(context, user, requestId) {
   const request = await requestQueries.findRequestById(context.pool, requestId);
   assertRequestVisible(request, user);
-  return loadRequestDetails(context, context.pool, request);
+  return getRequestDetails(context, context.pool, request);
+}
+
+export async function lockRequest(transaction, user, requestId) {
+  const request = await requestQueries.findRequestForUpdate(transaction, requestId);
+  assertRequestVisible(request, user);
+  return request;
 }
 
 /** Locks the user whom a new request is for, and returns their `{ id, unitId }`. */
@@ -80,7 +86,7 @@ async function lockResident(transaction, user, residentId) {
   if (!hasStaffAccess(user)) {
     throw new ForbiddenError();
   }
-  const resident = await findActiveUserForShare(transaction, residentId);
+  const resident = await requestUserQueries.findActiveUserForShare(transaction, residentId);
   if (!resident) {
     throw new ValidationError({ residentId: 'Choose a current resident.' });
   }
@@ -92,7 +98,7 @@ export function createRequest(context, user, input) {
   const id = input.id ?? randomUUID();
   return runInTransaction(context.pool, async (transaction) => {
     const resident = await lockResident(transaction, user, input.residentId);
-    const isInserted = await requestQueries.insertRequest(transaction, {
+    const isNew = await requestQueries.insertRequest(transaction, {
       ...input,
       id,
       residentId: resident.id,
@@ -105,30 +111,30 @@ export function createRequest(context, user, input) {
       throw new ConflictError('request_id_in_use', 'We could not send this request. Please write it again.');
     }
     assertRequestVisible(request, user);
-    if (isInserted) {
+    if (isNew) {
       await attachUploads(transaction, {
         ownerId: user.id,
         fieldName: 'photoIds',
         uploadIds: input.photoIds,
       });
-      await announceNewRequest(context, transaction, { request, actor: user });
+      await notifyOfNewRequest(context, transaction, { request, actor: user });
     }
-    return loadRequestDetails(context, transaction, request);
+    return getRequestDetails(context, transaction, request);
   });
 }
 
-export function addRequestComment(context, user, requestId, { text }) {
+export function createComment(context, user, requestId, { text }) {
   return runInTransaction(context.pool, async (transaction) => {
     await lockActiveUser(transaction, user.id);
     const request = await requestQueries.findRequestById(transaction, requestId);
     assertRequestVisible(request, user);
-    const comment = await activityQueries.insertComment(transaction, {
+    const comment = await requestActivityQueries.insertComment(transaction, {
       requestId,
       authorId: user.id,
       text,
       now: context.clock.now(),
     });
-    await announceComment(context, transaction, { request, actor: user, text });
+    await notifyOfComment(context, transaction, { request, actor: user, text });
     return serializeComment(context, comment);
   });
 }

@@ -4,13 +4,13 @@ import { hasStaffAccess } from '@fanlight/contracts/roles';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, ForbiddenError, ValidationError } from '../../errors.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
-import { insertHistoryEntry } from './requestActivityQueries.js';
-import { announceAssignment, announceStatusChange } from './requestNotifications.js';
+import * as requestActivityQueries from './requestActivityQueries.js';
+import { notifyOfAssignment, notifyOfStatusChange } from './requestNotifications.js';
 import * as requestQueries from './requestQueries.js';
-import { assertRequestVisible, loadRequestDetails } from './requestService.js';
-import * as userQueries from './requestUserQueries.js';
+import { getRequestDetails, lockRequest } from './requestService.js';
+import * as requestUserQueries from './requestUserQueries.js';
 
-const REFUSALS_BY_CURRENT_STATUS = {
+const MESSAGES_BY_STATUS = {
   submitted: 'Work on this request has not started yet.',
   in_progress: 'Work on this request has already started.',
   on_hold: 'Work on this request has started and is on hold.',
@@ -26,7 +26,7 @@ function assertStatusChangeAllowed(request, user, status) {
     throw new ForbiddenError();
   }
   if (!isValidStatusTransition(request.status, status)) {
-    throw new ConflictError('invalid_status_transition', REFUSALS_BY_CURRENT_STATUS[request.status]);
+    throw new ConflictError('invalid_status_transition', MESSAGES_BY_STATUS[request.status]);
   }
 }
 
@@ -34,30 +34,34 @@ function assertStatusChangeAllowed(request, user, status) {
 export function changeRequestStatus(context, user, requestId, { status }) {
   return runInTransaction(context.pool, async (transaction) => {
     await lockActiveUser(transaction, user.id);
-    const request = await requestQueries.findRequestForUpdate(transaction, requestId);
-    assertRequestVisible(request, user);
+    const request = await lockRequest(transaction, user, requestId);
     assertStatusChangeAllowed(request, user, status);
 
     const now = context.clock.now();
     const closedAt = isClosedStatus(status) ? now : null;
     await requestQueries.updateRequestStatus(transaction, { requestId, status, closedAt });
-    await insertHistoryEntry(transaction, { requestId, status, changedBy: user.id, now });
+    await requestActivityQueries.insertHistoryEntry(transaction, {
+      requestId,
+      status,
+      changedBy: user.id,
+      now,
+    });
     if (status === 'in_progress' && !request.assigneeId) {
       await requestQueries.updateRequestAssignee(transaction, { requestId, assigneeId: user.id });
     }
 
     const updatedRequest = await requestQueries.findRequestById(transaction, requestId);
-    await announceStatusChange(context, transaction, { request: updatedRequest, actor: user });
-    return loadRequestDetails(context, transaction, updatedRequest);
+    await notifyOfStatusChange(context, transaction, { request: updatedRequest, actor: user });
+    return getRequestDetails(context, transaction, updatedRequest);
   });
 }
 
 export async function listAssignees({ pool }) {
-  return { items: await userQueries.listAssignees(pool), nextCursor: null };
+  return { items: await requestUserQueries.listAssignees(pool), nextCursor: null };
 }
 
 async function lockAssignee(transaction, assigneeId) {
-  const assignee = await userQueries.findActiveUserForShare(transaction, assigneeId);
+  const assignee = await requestUserQueries.findActiveUserForShare(transaction, assigneeId);
   if (!assignee || !hasStaffAccess(assignee)) {
     throw new ValidationError({ assigneeId: 'Choose a current staff member.' });
   }
@@ -68,18 +72,17 @@ export function assignRequest(context, user, requestId, { assigneeId }) {
     if (assigneeId) {
       await lockAssignee(transaction, assigneeId);
     }
-    const request = await requestQueries.findRequestForUpdate(transaction, requestId);
-    assertRequestVisible(request, user);
+    const request = await lockRequest(transaction, user, requestId);
     if (isClosedStatus(request.status)) {
-      throw new ConflictError('request_closed', REFUSALS_BY_CURRENT_STATUS[request.status]);
+      throw new ConflictError('request_closed', MESSAGES_BY_STATUS[request.status]);
     }
     if (request.assigneeId === assigneeId) {
-      return loadRequestDetails(context, transaction, request);
+      return getRequestDetails(context, transaction, request);
     }
 
     await requestQueries.updateRequestAssignee(transaction, { requestId, assigneeId });
     const updatedRequest = await requestQueries.findRequestById(transaction, requestId);
-    await announceAssignment(context, transaction, { request: updatedRequest, actor: user });
-    return loadRequestDetails(context, transaction, updatedRequest);
+    await notifyOfAssignment(context, transaction, { request: updatedRequest, actor: user });
+    return getRequestDetails(context, transaction, updatedRequest);
   });
 }

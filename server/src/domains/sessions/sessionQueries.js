@@ -6,11 +6,11 @@ export function findCredentialsByEmail(database, email) {
 
 /** Blocks a concurrent password change or suspension until the transaction ends. */
 export function findCredentialsForShare(transaction, userId) {
-  return queryRow(
-    transaction,
-    'SELECT id, status, unit_id, password_hash FROM users WHERE id = $1 FOR SHARE',
-    [userId],
-  );
+  return queryRow(transaction, 'SELECT status, password_hash FROM users WHERE id = $1 FOR SHARE', [userId]);
+}
+
+export function findUserForShare(transaction, userId) {
+  return queryRow(transaction, 'SELECT id, status, unit_id FROM users WHERE id = $1 FOR SHARE', [userId]);
 }
 
 /** Returns the user with the building's zone and currency, so that no route needs a second query for them. */

@@ -3,7 +3,7 @@ import { addDays, subDays } from 'date-fns';
 import { runInTransaction } from '../../db/transaction.js';
 import { ForbiddenError, UnauthenticatedError } from '../../errors.js';
 import { generateToken, hashToken } from '../../secrets.js';
-import { getProfile } from '../profiles/profileService.js';
+import { getOwnProfile } from '../profiles/profileService.js';
 import { signAccessToken, verifyAccessToken } from './accessTokens.js';
 import { verifyPassword } from './passwords.js';
 import * as sessionQueries from './sessionQueries.js';
@@ -46,13 +46,13 @@ export async function authenticateSession({ pool, clock }, { userId, sessionId }
 }
 
 /**
- * Holds off a suspension, transfer or move-out of the user until `transaction` ends, and returns `{ id, unitId }`.
+ * Blocks a suspension, transfer or move-out until `transaction` ends, and returns `{ id, status, unitId }`.
  * Call it first in a transaction that creates something which those actions must cancel.
  */
 export async function lockActiveUser(transaction, userId) {
-  const { id, status, unitId } = await sessionQueries.findCredentialsForShare(transaction, userId);
-  assertNotSuspended({ status });
-  return { id, unitId };
+  const user = await sessionQueries.findUserForShare(transaction, userId);
+  assertNotSuspended(user);
+  return user;
 }
 
 export async function authenticateAccessToken(context, accessToken) {
@@ -69,7 +69,7 @@ async function issueTokens(context, transaction, { userId, sessionId, parentHash
   return {
     accessToken: signAccessToken(context, { userId, sessionId }),
     refreshToken,
-    user: await getProfile(context, transaction, userId),
+    user: await getOwnProfile(context, userId, transaction),
   };
 }
 

@@ -79,7 +79,7 @@ function normalizeFloor(cell) {
     .replace(/^\+?(-?\d+)(?:[.,]00?|st|nd|rd|th)?$/i, '$1');
 }
 
-function describeCellError(columnName, cell, message) {
+function formatCellError(columnName, cell, message) {
   const text = cell.trim().slice(0, MAX_QUOTED_CELL_LENGTH);
   return text ? `The ${columnName} is “${text}”. ${message}` : `The ${columnName} is missing.`;
 }
@@ -95,9 +95,7 @@ function parseRow(cells, { labelIndex, floorIndex }) {
   } catch ({ path, message }) {
     return {
       message:
-        path === 'floor'
-          ? describeCellError('floor', floor, message)
-          : describeCellError('unit', label, message),
+        path === 'floor' ? formatCellError('floor', floor, message) : formatCellError('unit', label, message),
     };
   }
 }

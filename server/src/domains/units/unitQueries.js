@@ -66,17 +66,21 @@ export function insertMissingUnits(database, units) {
   );
 }
 
-export function updateUnit(database, unitId, { label, floor }) {
-  return queryRow(
-    database,
-    `UPDATE units
-     SET label = coalesce($2, label), floor = coalesce($3, floor)
-     WHERE id = $1
-     RETURNING id, label, floor`,
-    [unitId, label, floor],
-  );
+export function findUnitForUpdate(transaction, unitId) {
+  return queryRow(transaction, 'SELECT id, label, floor FROM units WHERE id = $1 FOR NO KEY UPDATE', [
+    unitId,
+  ]);
 }
 
+export function updateUnitDetails(database, { id, label, floor }) {
+  return executeStatement(database, 'UPDATE units SET label = $2, floor = $3 WHERE id = $1', [
+    id,
+    label,
+    floor,
+  ]);
+}
+
+/** Returns `{ id }`, or null when there is no such unit. */
 export function deleteUnit(database, unitId) {
-  return executeStatement(database, 'DELETE FROM units WHERE id = $1', [unitId]);
+  return queryRow(database, 'DELETE FROM units WHERE id = $1 RETURNING id', [unitId]);
 }

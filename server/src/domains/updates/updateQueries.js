@@ -17,7 +17,7 @@ export function findUpdateById(database, { updateId, userId }) {
   return queryRow(database, `${SELECT_UPDATES} WHERE updates.id = $2`, [userId, updateId]);
 }
 
-export function lockUpdate(transaction, updateId) {
+export function findUpdateForUpdate(transaction, updateId) {
   return queryRow(
     transaction,
     'SELECT id, title, body, urgent, is_pinned, image_id FROM updates WHERE id = $1 FOR UPDATE',
@@ -54,7 +54,7 @@ export function insertUpdate(database, { authorId, title, body, urgent, imageId,
   );
 }
 
-export function saveUpdate(database, { id, title, body, urgent, isPinned, imageId, editedAt }) {
+export function updateContent(database, { id, title, body, urgent, isPinned, imageId, editedAt }) {
   return executeStatement(
     database,
     `UPDATE updates

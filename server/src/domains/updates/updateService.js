@@ -7,7 +7,7 @@ import { BUILDING_ROOM } from '../../realtime/rooms.js';
 import { markTargetNotificationsRead } from '../notifications/inboxService.js';
 import {
   deleteTargetNotifications,
-  editTargetNotifications,
+  updateTargetNotifications,
   notifyBuilding,
 } from '../notifications/notificationService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
@@ -99,27 +99,27 @@ export function createUpdate(context, user, input) {
 /** An update that becomes urgent is pinned and alerts again. Any other edit only corrects the inbox text. */
 export async function editUpdate(context, user, updateId, changes) {
   await runInTransaction(context.pool, async (transaction) => {
-    const storedUpdate = await updateQueries.lockUpdate(transaction, updateId);
-    assertUpdateExists(storedUpdate);
-    const update = { ...storedUpdate, ...changes };
-    const becameUrgent = update.urgent && !storedUpdate.urgent;
+    const update = await updateQueries.findUpdateForUpdate(transaction, updateId);
+    assertUpdateExists(update);
+    const editedUpdate = { ...update, ...changes };
+    const becameUrgent = editedUpdate.urgent && !update.urgent;
     await attachUploads(transaction, {
       ownerId: user.id,
       fieldName: 'imageId',
-      uploadIds: [update.imageId],
-      previousIds: [storedUpdate.imageId],
+      uploadIds: [editedUpdate.imageId],
+      previousIds: [update.imageId],
     });
-    await updateQueries.saveUpdate(transaction, {
-      ...update,
-      isPinned: becameUrgent || (update.urgent && storedUpdate.isPinned),
+    await updateQueries.updateContent(transaction, {
+      ...editedUpdate,
+      isPinned: becameUrgent || (editedUpdate.urgent && update.isPinned),
       editedAt: context.clock.now(),
     });
 
     if (becameUrgent) {
       await deleteTargetNotifications(transaction, updateId);
-      await notifyOfUpdate(context, transaction, user, update);
+      await notifyOfUpdate(context, transaction, user, editedUpdate);
     } else {
-      await editTargetNotifications(transaction, updateId, update);
+      await updateTargetNotifications(transaction, updateId, editedUpdate);
     }
   });
   return getUpdate(context, user, updateId);

@@ -28,6 +28,14 @@ export function signThumbnailUrl(context, uploadId) {
   return signUrl(context, uploadId, 'thumbnail');
 }
 
+export function signPhotoUrls(context, uploadIds) {
+  return uploadIds.map((uploadId) => signPhotoUrl(context, uploadId));
+}
+
+export function signThumbnailUrls(context, uploadIds) {
+  return uploadIds.map((uploadId) => signThumbnailUrl(context, uploadId));
+}
+
 export function isPhotoUrlValid({ config, clock }, { uploadId, variant, expires, signature }) {
   const expectedSignature = Buffer.from(computeSignature(config, { uploadId, variant, expires }));
   const actualSignature = Buffer.from(String(signature));

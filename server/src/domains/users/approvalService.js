@@ -39,7 +39,7 @@ export function approveUser(context, manager, userId) {
     if (user.status === 'pending') {
       await activatePendingUsers(context, transaction, manager, [userId]);
     }
-    return getUser(context, transaction, userId);
+    return getUser(context, userId, transaction);
   });
 }
 

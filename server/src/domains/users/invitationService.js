@@ -24,7 +24,7 @@ export function inviteUser(context, manager, invitation) {
   return runInTransaction(context.pool, async (transaction) => {
     const userId = await createInvitedAccount(context, transaction, manager, invitation);
     const oneTimeCode = await issueOneTimeCode(context, transaction, userId);
-    return { user: await getUser(context, transaction, userId), ...oneTimeCode };
+    return { user: await getUser(context, userId, transaction), ...oneTimeCode };
   });
 }
 
@@ -34,7 +34,7 @@ export function issueUserCode(context, manager, userId) {
     assertUserStatus(await lockUser(transaction, userId), ['pending', 'active']);
     const oneTimeCode = await issueOneTimeCode(context, transaction, userId);
     await auditAccountAction(context, transaction, { manager, userId, action: 'account.code_issued' });
-    return { user: await getUser(context, transaction, userId), ...oneTimeCode };
+    return { user: await getUser(context, userId, transaction), ...oneTimeCode };
   });
 }
 

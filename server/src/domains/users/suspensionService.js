@@ -30,7 +30,7 @@ export function suspendUser(context, manager, userId) {
       await suspendAccount(context, transaction, userId);
       await auditAccountAction(context, transaction, { manager, userId, action: 'account.suspended' });
     }
-    return getUser(context, transaction, userId);
+    return getUser(context, userId, transaction);
   });
 }
 
@@ -43,6 +43,6 @@ export function reinstateUser(context, manager, userId) {
       await issueKeyCard(context, transaction, userId);
       await auditAccountAction(context, transaction, { manager, userId, action: 'account.reinstated' });
     }
-    return getUser(context, transaction, userId);
+    return getUser(context, userId, transaction);
   });
 }

@@ -29,7 +29,7 @@ async function changeRole(context, transaction, { manager, user, role }) {
   });
 }
 
-function describeUnit(unit) {
+function formatUnit(unit) {
   return unit ? `unit ${unit.label}` : 'no unit';
 }
 
@@ -43,7 +43,7 @@ async function transferUser(context, transaction, { manager, user, unitId }) {
     manager,
     userId: user.id,
     action: 'account.transferred',
-    detail: `From ${describeUnit(previousUnit)} to ${describeUnit(unit)}`,
+    detail: `From ${formatUnit(previousUnit)} to ${formatUnit(unit)}`,
   });
   await notifyUsers(context, transaction, [user.id], {
     category: 'account',
@@ -68,7 +68,7 @@ export function updateUserAssignment(context, manager, userId, changes) {
     }
     // On reconnecting, the user's phones join the rooms of the current role and refetch the profile.
     transaction.afterCommit(() => context.realtime.disconnectUser(userId));
-    return getUser(context, transaction, userId);
+    return getUser(context, userId, transaction);
   });
 }
 

@@ -11,7 +11,7 @@ import { parseInput, parsePartialInput } from '../../http/validation.js';
 import * as approvalService from './approvalService.js';
 import * as invitationService from './invitationService.js';
 import * as suspensionService from './suspensionService.js';
-import { updateUserAssignment } from './userAssignmentService.js';
+import * as userAssignmentService from './userAssignmentService.js';
 import * as userService from './userService.js';
 
 export function registerUserRoutes(router, context) {
@@ -39,12 +39,14 @@ export function registerUserRoutes(router, context) {
   });
 
   router.get('/users/:id', requireManager, async (request, response) => {
-    response.json(await userService.getUser(context, context.pool, request.params.id));
+    response.json(await userService.getUser(context, request.params.id));
   });
 
   router.patch('/users/:id', requireManager, async (request, response) => {
     const changes = parsePartialInput(userAssignmentSchema, request.body);
-    response.json(await updateUserAssignment(context, request.user, request.params.id, changes));
+    response.json(
+      await userAssignmentService.updateUserAssignment(context, request.user, request.params.id, changes),
+    );
   });
 
   router.post('/users/:id/approve', requireManager, async (request, response) => {

@@ -67,7 +67,7 @@ export function serializeUser(context, { avatarId, nameSortKey, ...user }) {
   return { ...user, avatarUrl: signThumbnailUrl(context, avatarId) };
 }
 
-export async function getUser(context, database, userId) {
+export async function getUser(context, userId, database = context.pool) {
   const user = await userQueries.findUserById(database, userId);
   assertUserExists(user);
   return serializeUser(context, user);

@@ -1,5 +1,5 @@
 import { ID_TIEBREAK, queryPage, TEXT_ASCENDING } from '../../db/pagination.js';
-import { executeStatement, queryRow, queryRows } from '../../db/query.js';
+import { queryRow, queryRows } from '../../db/query.js';
 
 const VENDOR_COLUMNS = 'id, name, category, description, deal_text, promo_code, contact_url, active';
 
@@ -68,6 +68,7 @@ export function updateVendor(database, vendor) {
   );
 }
 
+/** Returns the deleted vendor, or null when there is none. */
 export function deleteVendor(database, vendorId) {
-  return executeStatement(database, 'DELETE FROM vendors WHERE id = $1', [vendorId]);
+  return queryRow(database, `DELETE FROM vendors WHERE id = $1 RETURNING ${VENDOR_COLUMNS}`, [vendorId]);
 }

@@ -24,7 +24,7 @@ export function registerVendorRoutes(router, context) {
   });
 
   router.delete('/vendors/:id', requireManager, async (request, response) => {
-    await vendorService.deleteVendor(context, request.params.id);
+    await vendorService.deleteVendor(context, request.user, request.params.id);
     response.status(204).end();
   });
 }

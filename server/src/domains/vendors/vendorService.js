@@ -3,11 +3,9 @@ import { runInTransaction } from '../../db/transaction.js';
 import { NotFoundError } from '../../errors.js';
 import * as vendorQueries from './vendorQueries.js';
 
-const NOT_FOUND_MESSAGE = 'This vendor is no longer listed.';
-
 function assertVendorVisible(vendor, user) {
   if (!vendor || (!vendor.active && !isManager(user))) {
-    throw new NotFoundError(NOT_FOUND_MESSAGE);
+    throw new NotFoundError('This vendor is no longer listed.');
   }
 }
 
@@ -41,9 +39,6 @@ export function updateVendor({ pool }, user, vendorId, changes) {
   });
 }
 
-export async function deleteVendor({ pool }, vendorId) {
-  const deletedCount = await vendorQueries.deleteVendor(pool, vendorId);
-  if (deletedCount === 0) {
-    throw new NotFoundError(NOT_FOUND_MESSAGE);
-  }
+export async function deleteVendor({ pool }, user, vendorId) {
+  assertVendorVisible(await vendorQueries.deleteVendor(pool, vendorId), user);
 }

@@ -7,7 +7,7 @@ import { recordAuditEntry } from '../audit/auditService.js';
 import { notifyUsers } from '../notifications/notificationService.js';
 import { resolveUnit } from '../units/unitService.js';
 import * as visitorQueries from './visitorQueries.js';
-import { assertVisitorExpected, assertVisitorVisible, issuePass } from './visitorService.js';
+import { assertVisitorExpected, issuePass, lockVisitor } from './visitorService.js';
 
 const WALK_IN_WINDOW_HOURS = 1;
 
@@ -51,8 +51,7 @@ function auditDeskAction(context, transaction, { user, visitor, action }) {
 
 async function recordCheckIn(context, transaction, user, visitorId) {
   const now = context.clock.now();
-  const visitor = await visitorQueries.findVisitorForUpdate(transaction, { visitorId, now });
-  assertVisitorVisible(visitor, user);
+  const visitor = await lockVisitor(transaction, user, { visitorId, now });
   assertVisitorExpected(visitor);
   if (visitor.windowStart >= getDayRange(now, user.timeZone).end) {
     throw new ConflictError('pass_not_today', 'This pass is for another day.');
@@ -92,8 +91,7 @@ export function checkInWalkIn(context, user, input) {
 export function undoCheckIn(context, user, visitorId) {
   const now = context.clock.now();
   return runInTransaction(context.pool, async (transaction) => {
-    const visitor = await visitorQueries.findVisitorForUpdate(transaction, { visitorId, now });
-    assertVisitorVisible(visitor, user);
+    const visitor = await lockVisitor(transaction, user, { visitorId, now });
     if (!canUndoCheckIn(visitor, now)) {
       throw new ConflictError(
         'undo_unavailable',

@@ -17,7 +17,7 @@ const MESSAGES_BY_STATUS = {
   expired: 'This pass has expired.',
 };
 
-export function assertVisitorVisible(visitor, user) {
+function assertVisitorVisible(visitor, user) {
   if (!visitor || (visitor.hostId !== user.id && !hasStaffAccess(user))) {
     throw new NotFoundError('This pass is no longer available.');
   }
@@ -29,11 +29,18 @@ export function assertVisitorExpected(visitor) {
   }
 }
 
-function assertVisitorHost(visitor, user) {
+export async function lockVisitor(transaction, user, { visitorId, now }) {
+  const visitor = await visitorQueries.findVisitorForUpdate(transaction, { visitorId, now });
   assertVisitorVisible(visitor, user);
+  return visitor;
+}
+
+async function lockOwnVisitor(transaction, user, { visitorId, now }) {
+  const visitor = await lockVisitor(transaction, user, { visitorId, now });
   if (visitor.hostId !== user.id) {
     throw new ForbiddenError();
   }
+  return visitor;
 }
 
 function assertValidWindow(visitor, now) {
@@ -62,10 +69,10 @@ export async function issuePass(transaction, visitor) {
 }
 
 export function listVisitors({ pool, clock }, user, { period, ...page }) {
-  const filter = { hostId: user.id, now: clock.now(), page };
+  const criteria = { hostId: user.id, now: clock.now(), page };
   return period === 'past'
-    ? visitorQueries.listPastVisitors(pool, filter)
-    : visitorQueries.listUpcomingVisitors(pool, filter);
+    ? visitorQueries.listPastVisitors(pool, criteria)
+    : visitorQueries.listUpcomingVisitors(pool, criteria);
 }
 
 export async function getVisitor({ pool, clock }, user, visitorId) {
@@ -92,8 +99,7 @@ export function createVisitor({ pool, clock }, user, input) {
 export function updateVisitor({ pool, clock }, user, visitorId, changes) {
   const now = clock.now();
   return runInTransaction(pool, async (transaction) => {
-    const visitor = await visitorQueries.findVisitorForUpdate(transaction, { visitorId, now });
-    assertVisitorHost(visitor, user);
+    const visitor = await lockOwnVisitor(transaction, user, { visitorId, now });
     assertVisitorExpected(visitor);
     const updatedVisitor = { ...visitor, ...changes };
     assertValidWindow(updatedVisitor, now);
@@ -104,8 +110,7 @@ export function updateVisitor({ pool, clock }, user, visitorId, changes) {
 
 export function cancelVisitor({ pool, clock }, user, visitorId) {
   return runInTransaction(pool, async (transaction) => {
-    const visitor = await visitorQueries.findVisitorForUpdate(transaction, { visitorId, now: clock.now() });
-    assertVisitorHost(visitor, user);
+    const visitor = await lockOwnVisitor(transaction, user, { visitorId, now: clock.now() });
     if (visitor.status === 'cancelled') {
       return visitor;
     }

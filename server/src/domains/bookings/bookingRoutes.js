@@ -12,6 +12,8 @@ import {
 import { requireManager, requireStaff } from '../../http/authentication.js';
 import { parseInput } from '../../http/validation.js';
 import * as availabilityService from './availabilityService.js';
+import * as bookingListService from './bookingListService.js';
+import * as bookingPaymentService from './bookingPaymentService.js';
 import * as bookingService from './bookingService.js';
 import * as cancellationService from './cancellationService.js';
 import * as closureService from './closureService.js';
@@ -40,7 +42,7 @@ export function registerBookingRoutes(router, context) {
 
   router.get('/bookings', async (request, response) => {
     const query = parseInput(bookingListQuerySchema, request.query);
-    response.json(await bookingService.listOwnBookings(context, request.user, query));
+    response.json(await bookingListService.listOwnBookings(context, request.user, query));
   });
 
   router.post('/bookings', async (request, response) => {
@@ -50,7 +52,7 @@ export function registerBookingRoutes(router, context) {
 
   router.get('/bookings/day', requireStaff, async (request, response) => {
     const query = parseInput(dayBookingsQuerySchema, request.query);
-    response.json(await bookingService.listDayBookings(context, request.user, query));
+    response.json(await bookingListService.listDayBookings(context, request.user, query));
   });
 
   router.get('/bookings/:id', async (request, response) => {
@@ -58,7 +60,7 @@ export function registerBookingRoutes(router, context) {
   });
 
   router.post('/bookings/:id/pay', async (request, response) => {
-    response.json(await bookingService.payBookingFee(context, request.user, request.params.id));
+    response.json(await bookingPaymentService.payBookingFee(context, request.user, request.params.id));
   });
 
   router.post('/bookings/:id/cancel', async (request, response) => {

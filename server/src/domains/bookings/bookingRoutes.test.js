@@ -18,7 +18,7 @@ import {
   TIME_ZONE,
 } from '../../../test/testServer.js';
 import { createManager, createResident, createStaff } from '../../../test/userFixtures.js';
-import { countTodaysBookings, listTodaysBookings } from './bookingService.js';
+import { countTodaysBookings, listTodaysBookings } from './bookingListService.js';
 import { cancelFutureBookings } from './cancellationService.js';
 
 setUpTestServer();

@@ -6,8 +6,8 @@ import { ConflictError } from '../../errors.js';
 import { BUILDING_ROOM } from '../../realtime/rooms.js';
 import { serializeUserSummaryWithUnit } from '../profiles/userSummary.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
-import * as eventQueries from './eventQueries.js';
 import { assertEventOpen, getEvent, lockEvent, serializeEvent } from './eventService.js';
+import * as rsvpQueries from './rsvpQueries.js';
 
 /** Everyone receives the count. Only the user's own devices learn whose RSVP changed. */
 function emitAttendance({ realtime }, transaction, { attendance, userId, isAttending }) {
@@ -19,7 +19,7 @@ function emitAttendance({ realtime }, transaction, { attendance, userId, isAtten
 
 /** The caller must hold the lock of each event. */
 async function deleteRsvps(context, transaction, { eventIds, userId }) {
-  const attendances = await eventQueries.deleteRsvps(transaction, { eventIds, userId });
+  const attendances = await rsvpQueries.deleteRsvps(transaction, { eventIds, userId });
   for (const attendance of attendances) {
     emitAttendance(context, transaction, { attendance, userId, isAttending: false });
   }
@@ -38,7 +38,7 @@ export function createRsvp(context, user, eventId) {
       throw new ConflictError('event_full', 'Event full');
     }
 
-    const attendance = await eventQueries.insertRsvp(transaction, { eventId, userId: user.id, now });
+    const attendance = await rsvpQueries.insertRsvp(transaction, { eventId, userId: user.id, now });
     emitAttendance(context, transaction, { attendance, userId: user.id, isAttending: true });
     const { rsvpCount, revision } = attendance;
     return serializeEvent({ ...event, rsvpCount, revision, rsvpIds: [...event.rsvpIds, user.id] }, user);
@@ -54,7 +54,7 @@ export function withdrawRsvp(context, user, eventId) {
 
 /** Withdraws the user from every event that has not ended. */
 export async function withdrawFutureRsvps(context, transaction, userId) {
-  const eventIds = await eventQueries.listAttendedEventIdsForUpdate(transaction, {
+  const eventIds = await rsvpQueries.listAttendedEventIdsForUpdate(transaction, {
     userId,
     now: context.clock.now(),
   });
@@ -62,11 +62,8 @@ export async function withdrawFutureRsvps(context, transaction, userId) {
 }
 
 export async function listAttendees(context, user, eventId, page) {
-  const [attendeePage] = await Promise.all([
-    eventQueries.listAttendees(context.pool, { eventId, page }),
-    // Throws NotFoundError for an unknown `eventId`.
-    getEvent(context, user, eventId),
-  ]);
+  const event = await getEvent(context, user, eventId);
+  const attendeePage = await rsvpQueries.listAttendees(context.pool, { eventId: event.id, page });
   return mapPage(attendeePage, ({ summary, unitLabel, createdAt }) => ({
     ...serializeUserSummaryWithUnit(context, summary, unitLabel),
     respondedAt: createdAt,

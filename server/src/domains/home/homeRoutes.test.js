@@ -89,7 +89,8 @@ describe('GET /home', () => {
     });
   });
 
-  it('returns the personal part to staff who have a unit', async () => {
+  it('returns only their own records as the personal part of staff who have a unit', async () => {
+    await createHomeRecords(await createResident());
     const staff = await createStaff({ unit: await createUnit() });
 
     expect((await getHome(staff)).personal).toEqual(EMPTY_PERSONAL);

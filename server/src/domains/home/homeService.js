@@ -1,11 +1,11 @@
 import { getDayRange } from '@fanlight/contracts/buildingTime';
 import { hasStaffAccess, isManager } from '@fanlight/contracts/roles';
-import { countTodaysBookings, listTodaysBookings } from '../bookings/bookingService.js';
+import { countTodaysBookings, listTodaysBookings } from '../bookings/bookingListService.js';
 import { getSetupChecklist } from '../building/buildingService.js';
 import { getReportSummary } from '../moderation/moderationService.js';
 import { countUnreadNotifications } from '../notifications/inboxService.js';
 import { countWaitingPackages, listWaitingPackages } from '../packages/packageService.js';
-import { getRequestQueueSummary, listOpenRequests } from '../requests/requestService.js';
+import { getRequestQueueSummary, listOpenRequests } from '../requests/requestListService.js';
 import { listLatestUpdates } from '../updates/updateService.js';
 import { getApprovalSummary } from '../users/approvalService.js';
 import { countDeskVisitors } from '../visitors/visitorDeskService.js';

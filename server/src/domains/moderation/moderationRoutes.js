@@ -3,6 +3,7 @@ import { pageQuerySchema } from '@fanlight/contracts/pagination';
 import { requireManager } from '../../http/authentication.js';
 import { parseInput } from '../../http/validation.js';
 import * as moderationService from './moderationService.js';
+import * as reportService from './reportService.js';
 
 function registerDecisionRoutes(router, context, { path, targetType }) {
   const getTargetKey = (request) => ({ targetType, targetId: request.params.id });
@@ -29,7 +30,7 @@ export function registerModerationRoutes(router, context) {
 
   router.post('/reports', async (request, response) => {
     const input = parseInput(reportSchema, request.body);
-    const { report, isNew } = await moderationService.createReport(context, request.user, input);
+    const { report, isNew } = await reportService.createReport(context, request.user, input);
     response.status(isNew ? 201 : 200).json(report);
   });
 

@@ -1,8 +1,7 @@
 // A target is a post or a listing, and a `targetKey` is its `{ targetType, targetId }`.
-import { AUTO_HIDE_REPORT_COUNT } from '@fanlight/contracts/moderation';
 import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
-import { ConflictError, NotFoundError } from '../../errors.js';
+import { NotFoundError } from '../../errors.js';
 import { recordAuditEntry } from '../audit/auditService.js';
 import { removeListing } from '../listings/listingService.js';
 import { removePost } from '../posts/postService.js';
@@ -12,7 +11,6 @@ import {
   notifyAuthorOfHiding,
   notifyAuthorOfRemoval,
   notifyAuthorOfRestoration,
-  notifyManagersOfReport,
 } from './moderationNotifications.js';
 import * as moderationQueries from './moderationQueries.js';
 
@@ -25,7 +23,7 @@ function serializeTarget(context, { hiddenRank, ...target }) {
   };
 }
 
-async function lockTarget(transaction, targetKey) {
+export async function lockTarget(transaction, targetKey) {
   const target = await moderationQueries.findTargetForUpdate(transaction, targetKey);
   if (!target) {
     throw new NotFoundError(`This ${targetKey.targetType} is no longer available.`);
@@ -40,49 +38,6 @@ function auditDecision(context, transaction, { manager, action, target }) {
     targetId: target.id,
     subjectUserId: target.authorId,
     detail: target.targetType,
-  });
-}
-
-/** Managers hear of the first report and of the one that hides the target. */
-async function applyNewReport(context, transaction, target) {
-  const reportCount = target.reportCount + 1;
-  const hidden = target.hidden || reportCount >= AUTO_HIDE_REPORT_COUNT;
-  const reportedTarget = { ...target, reportCount, hidden };
-  await moderationQueries.updateReviewState(transaction, reportedTarget);
-  if (target.hidden) {
-    return;
-  }
-  if (hidden) {
-    await notifyAuthorOfHiding(context, transaction, reportedTarget);
-  }
-  if (hidden || reportCount === 1) {
-    await notifyManagersOfReport(context, transaction, reportedTarget);
-  }
-}
-
-/**
- * Returns `{ report, isNew }`; a repeated report returns the stored one.
- * A hidden target is accepted, because the reporter's screen can predate the hiding.
- */
-export function createReport(context, user, { targetType, targetId, reason }) {
-  return runInTransaction(context.pool, async (transaction) => {
-    const target = await lockTarget(transaction, { targetType, targetId });
-    if (target.authorId === user.id) {
-      throw new ConflictError('own_content', `You cannot report your own ${targetType}.`);
-    }
-    const storedReport = await moderationQueries.findReport(transaction, { targetId, reporterId: user.id });
-    if (storedReport) {
-      return { report: { ...storedReport, targetType }, isNew: false };
-    }
-    const report = await moderationQueries.insertReport(transaction, {
-      targetType,
-      targetId,
-      reporterId: user.id,
-      reason,
-      now: context.clock.now(),
-    });
-    await applyNewReport(context, transaction, target);
-    return { report: { ...report, targetType }, isNew: true };
   });
 }
 

@@ -1,6 +1,6 @@
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, ValidationError } from '../../errors.js';
-import { notifyUsers } from '../notifications/notificationService.js';
+import { deleteTargetNotifications, notifyUsers } from '../notifications/notificationService.js';
 import { resolveUnit } from '../units/unitService.js';
 import { attachUploads, detachUploads } from '../uploads/uploadService.js';
 import * as packageQueries from './packageQueries.js';
@@ -96,6 +96,7 @@ export function deletePackage(context, user, packageId) {
     const parcel = await lockWaitingPackage(transaction, user, packageId);
     await packageQueries.deletePackage(transaction, packageId);
     await detachUploads(transaction, [parcel.photoId]);
+    await deleteTargetNotifications(transaction, packageId);
     await notifyRecipients(context, transaction, parcel, {
       title: 'Package logged by mistake',
       body: `The front desk removed the ${parcel.carrier} package from your list.`,

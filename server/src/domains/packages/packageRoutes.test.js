@@ -224,6 +224,14 @@ describe('DELETE /packages/:id', () => {
     expect(await listPackageIds(resident)).toEqual([]);
   });
 
+  it('replaces the notification that leads to the package', async () => {
+    const parcel = await createPackage(staff, resident);
+
+    await staff.client.delete(`/packages/${parcel.id}`);
+
+    expect(await listNotifications(resident)).toMatchObject([{ title: 'Package logged by mistake' }]);
+  });
+
   it('returns 409 for a collected package', async () => {
     const parcel = await createPackage(staff, resident);
     await collectPackage(parcel);

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createRequest, listRequestIds, postRequestStatus } from '../../../test/requestFixtures.js';
 import { advanceClock, getContext, getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
 import { createResident, createStaff, createUnit } from '../../../test/userFixtures.js';
-import { getRequestQueueSummary, listOpenRequests } from './requestService.js';
+import { getRequestQueueSummary, listOpenRequests } from './requestListService.js';
 
 setUpTestServer();
 

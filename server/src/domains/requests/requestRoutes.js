@@ -7,13 +7,14 @@ import {
 } from '@fanlight/contracts/requests';
 import { requireStaff } from '../../http/authentication.js';
 import { parseInput } from '../../http/validation.js';
+import * as requestListService from './requestListService.js';
 import * as requestService from './requestService.js';
 import * as requestWorkflowService from './requestWorkflowService.js';
 
 export function registerRequestRoutes(router, context) {
   router.get('/requests', async (request, response) => {
     const query = parseInput(requestListQuerySchema, request.query);
-    response.json(await requestService.listRequests(context, request.user, query));
+    response.json(await requestListService.listRequests(context, request.user, query));
   });
 
   router.post('/requests', async (request, response) => {

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isClosedStatus } from '@fanlight/contracts/requests';
 import { hasStaffAccess } from '@fanlight/contracts/roles';
-import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from '../../errors.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
@@ -27,43 +25,6 @@ export async function getRequestDetails(context, database, request) {
     history,
     comments: comments.map((comment) => serializeComment(context, comment)),
   };
-}
-
-async function loadRequestPage(context, user, { status, assigneeId, ...page }) {
-  const { pool } = context;
-  const serializeRow = (request) => serializeRequest(context, request);
-  if (!hasStaffAccess(user)) {
-    return mapPage(
-      await requestQueries.listResidentRequests(pool, { residentId: user.id, status, page }),
-      serializeRow,
-    );
-  }
-  const listRows = isClosedStatus(status)
-    ? requestQueries.listClosedRequests
-    : requestQueries.listQueuedRequests;
-  return mapPage(await listRows(pool, { status, assigneeId, page }), serializeRow);
-}
-
-/** A resident gets their own requests. Staff get the building's queue, with `counts` for its filters. */
-export async function listRequests(context, user, query) {
-  if (!hasStaffAccess(user)) {
-    return loadRequestPage(context, user, query);
-  }
-  const [page, counts] = await Promise.all([
-    loadRequestPage(context, user, query),
-    requestQueries.countQueuedRequests(context.pool, user.id),
-  ]);
-  return { ...page, counts };
-}
-
-/** Returns a resident's newest open requests or, for staff, the head of the queue. */
-export async function listOpenRequests(context, user, limit) {
-  const { items } = await loadRequestPage(context, user, { limit });
-  return items.filter((request) => !isClosedStatus(request.status));
-}
-
-export function getRequestQueueSummary({ pool }) {
-  return requestQueries.summarizeQueue(pool);
 }
 
 export async function getRequest(context, user, requestId) {

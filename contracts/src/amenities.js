@@ -6,6 +6,7 @@ import {
   buildIdField,
   buildInstantField,
   buildIntegerField,
+  buildOptionalTextField,
   buildTextField,
   isString,
 } from './fields.js';
@@ -33,9 +34,7 @@ export function buildReasonField() {
 
 export const amenitySchema = object({
   name: buildTextField({ maxLength: MAX_NAME_LENGTH }).required('Enter a name.'),
-  rules: buildTextField({ maxLength: MAX_RULES_LENGTH })
-    .transform((text) => text ?? '')
-    .default(''),
+  rules: buildOptionalTextField({ maxLength: MAX_RULES_LENGTH }),
   openTime: buildClockTimeField().required('Choose when it opens.'),
   closeTime: buildClockTimeField().required('Choose when it closes.'),
   slotMinutes: buildIntegerField({ min: 5, max: 24 * 60 }).required('Enter the length of a slot.'),

@@ -74,6 +74,13 @@ export function buildTextField({ minLength = 1, maxLength }) {
     });
 }
 
+/** Text that is trimmed, and the empty string when blank or absent. */
+export function buildOptionalTextField({ maxLength }) {
+  return buildTextField({ maxLength })
+    .transform((text) => text ?? '')
+    .default('');
+}
+
 export function buildPhoneField() {
   return (
     buildTextField({ maxLength: MAX_PHONE_LENGTH })
@@ -90,9 +97,7 @@ export function buildPhoneField() {
 
 /** A `search` query parameter. The empty string, its default, matches everything. */
 export function buildSearchField() {
-  return buildTextField({ maxLength: MAX_SEARCH_LENGTH })
-    .transform((text) => text ?? '')
-    .default('');
+  return buildOptionalTextField({ maxLength: MAX_SEARCH_LENGTH });
 }
 
 /** An integer, given as a number or as the digits that a form field or query string holds. */

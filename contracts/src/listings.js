@@ -1,5 +1,11 @@
 import { array, object } from 'yup';
-import { buildEnumField, buildIntegerField, buildSearchField, buildTextField } from './fields.js';
+import {
+  buildEnumField,
+  buildIntegerField,
+  buildOptionalTextField,
+  buildSearchField,
+  buildTextField,
+} from './fields.js';
 import { buildAmountInputField, formatMoney } from './money.js';
 import { pageQuerySchema } from './pagination.js';
 import { buildPhotoIdsField } from './uploads.js';
@@ -18,9 +24,7 @@ export const listingSchema = object({
   ),
   priceCents: buildIntegerField({ min: 0, max: MAX_PRICE_CENTS }).required(PRICE_REQUIRED_MESSAGE),
   condition: buildEnumField(LISTING_CONDITIONS).required('Choose the item’s condition.'),
-  description: buildTextField({ maxLength: MAX_DESCRIPTION_LENGTH })
-    .transform((text) => text ?? '')
-    .default(''),
+  description: buildOptionalTextField({ maxLength: MAX_DESCRIPTION_LENGTH }),
   photoIds: buildPhotoIdsField(MAX_LISTING_PHOTO_COUNT),
 });
 

@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { buildIntegerField, buildTextField } from './fields.js';
 
-export const DEFAULT_PAGE_SIZE = 20;
+const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
 const MAX_CURSOR_LENGTH = 4000;
 

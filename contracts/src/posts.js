@@ -1,5 +1,5 @@
 import { array, object } from 'yup';
-import { buildTextField } from './fields.js';
+import { buildOptionalTextField, buildTextField } from './fields.js';
 import { buildPhotoIdsField } from './uploads.js';
 
 export const MAX_POST_IMAGE_COUNT = 4;
@@ -8,14 +8,11 @@ export const MAX_POST_COMMENT_LENGTH = 2000;
 
 /** The text is required only when the list named `imageFieldName` is empty. */
 function buildPostTextField(imageFieldName) {
-  return buildTextField({ maxLength: MAX_POST_LENGTH })
-    .transform((text) => text ?? '')
-    .default('')
-    .test(
-      'hasContent',
-      'Write something or add a photo.',
-      (text, { parent }) => text !== '' || parent[imageFieldName]?.length > 0,
-    );
+  return buildOptionalTextField({ maxLength: MAX_POST_LENGTH }).test(
+    'hasContent',
+    'Write something or add a photo.',
+    (text, { parent }) => text !== '' || parent[imageFieldName]?.length > 0,
+  );
 }
 
 export const postSchema = object({

@@ -4,7 +4,7 @@ import { pageQuerySchema } from './pagination.js';
 import { buildPhotoIdsField } from './uploads.js';
 
 export const REQUEST_CATEGORIES = ['plumbing', 'electrical', 'appliance', 'hvac', 'other'];
-export const REQUEST_PRIORITIES = ['normal', 'urgent'];
+const REQUEST_PRIORITIES = ['normal', 'urgent'];
 export const REQUEST_STATUSES = ['submitted', 'in_progress', 'on_hold', 'completed', 'cancelled'];
 export const MAX_REQUEST_PHOTO_COUNT = 3;
 export const MAX_REQUEST_COMMENT_LENGTH = 2000;

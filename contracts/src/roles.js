@@ -2,8 +2,10 @@ export const USER_ROLES = ['resident', 'staff', 'manager'];
 export const USER_STATUSES = ['pending', 'active', 'suspended'];
 
 /** Managers can do everything that staff can. */
+export const STAFF_ROLES = ['staff', 'manager'];
+
 export function hasStaffAccess(user) {
-  return user.role === 'staff' || user.role === 'manager';
+  return STAFF_ROLES.includes(user.role);
 }
 
 export function isManager(user) {

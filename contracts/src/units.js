@@ -9,8 +9,8 @@ import {
 } from './fields.js';
 import { pageQuerySchema } from './pagination.js';
 
-export const MIN_FLOOR = -20;
-export const MAX_FLOOR = 999;
+const MIN_FLOOR = -20;
+const MAX_FLOOR = 999;
 export const MAX_IMPORT_MEGABYTES = 1;
 /** The most units that one import or one generation can hold. */
 export const MAX_UNIT_BATCH_SIZE = 10_000;
@@ -29,12 +29,11 @@ const LABEL_FORMATTERS = {
 
 /** Collapses whitespace and drops zero-width spaces, so that labels which look equal are equal. */
 function normalizeLabel(value) {
-  return isString(value)
-    ? value
-        .replace(/\u200b/g, '')
-        .replace(/\s+/g, ' ')
-        .trim() || null
-    : value;
+  if (!isString(value)) {
+    return value;
+  }
+  const label = value.replaceAll('\u200b', '').replace(/\s+/g, ' ').trim();
+  return label || null;
 }
 
 const floorField = buildIntegerField({ min: MIN_FLOOR, max: MAX_FLOOR }).required('Enter the floor.');

@@ -2,10 +2,9 @@ import { object } from 'yup';
 import { personNameField } from './accounts.js';
 import { buildEnumField, buildIdField, buildIdListField, buildSearchField } from './fields.js';
 import { pageQuerySchema } from './pagination.js';
-import { USER_ROLES, USER_STATUSES } from './roles.js';
+import { STAFF_ROLES, USER_ROLES, USER_STATUSES } from './roles.js';
 import { emailField } from './sessions.js';
 
-export const TEAM_ROLES = ['staff', 'manager'];
 const MAX_BULK_APPROVAL_COUNT = 500;
 
 export const residentListQuerySchema = pageQuerySchema.shape({ search: buildSearchField() });
@@ -33,5 +32,5 @@ export const bulkApprovalSchema = object({
 export const invitationSchema = object({
   name: personNameField.required('Enter their name.'),
   email: emailField.required('Enter their email.'),
-  role: buildEnumField(TEAM_ROLES).default('staff'),
+  role: buildEnumField(STAFF_ROLES).default('staff'),
 });

@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { parseContactUrl } from './contactUrls.js';
-import { buildBooleanField, buildTextField, isString } from './fields.js';
+import { buildBooleanField, buildOptionalTextField, buildTextField, isString } from './fields.js';
 import { pageQuerySchema } from './pagination.js';
 
 const MAX_NAME_LENGTH = 100;
@@ -9,12 +9,6 @@ const MAX_DESCRIPTION_LENGTH = 2000;
 const MAX_DEAL_TEXT_LENGTH = 500;
 const MAX_PROMO_CODE_LENGTH = 40;
 const MAX_CONTACT_URL_LENGTH = 2000;
-
-function buildOptionalTextField(maxLength) {
-  return buildTextField({ maxLength })
-    .transform((text) => text ?? '')
-    .default('');
-}
 
 function buildContactUrlField() {
   return buildTextField({ maxLength: MAX_CONTACT_URL_LENGTH })
@@ -30,8 +24,8 @@ function buildContactUrlField() {
 export const vendorSchema = object({
   name: buildTextField({ maxLength: MAX_NAME_LENGTH }).required('Enter the vendor’s name.'),
   category: buildTextField({ maxLength: MAX_CATEGORY_LENGTH }).required('Choose or type a category.'),
-  description: buildOptionalTextField(MAX_DESCRIPTION_LENGTH),
-  dealText: buildOptionalTextField(MAX_DEAL_TEXT_LENGTH),
+  description: buildOptionalTextField({ maxLength: MAX_DESCRIPTION_LENGTH }),
+  dealText: buildOptionalTextField({ maxLength: MAX_DEAL_TEXT_LENGTH }),
   promoCode: buildTextField({ maxLength: MAX_PROMO_CODE_LENGTH }).default(null),
   contactUrl: buildContactUrlField().default(null),
   active: buildBooleanField().default(true),

@@ -9,14 +9,14 @@ import {
 } from './fields.js';
 import { pageQuerySchema } from './pagination.js';
 
-export const VISITOR_TYPES = ['guest', 'delivery'];
+const VISITOR_TYPES = ['guest', 'delivery'];
 export const PASS_CODE_LENGTH = 6;
 export const MAX_VISIT_ADVANCE_DAYS = 30;
 export const CHECK_IN_UNDO_MINUTES = 5;
 const MAX_VISITOR_NAME_LENGTH = 100;
 const MAX_VISITOR_NOTE_LENGTH = 500;
 
-export const visitorDetailsSchema = object({
+const visitorDetailsSchema = object({
   name: buildTextField({ maxLength: MAX_VISITOR_NAME_LENGTH }).required('Enter the visitor’s name.'),
   type: buildEnumField(VISITOR_TYPES).required('Choose guest or delivery.'),
   note: buildTextField({ maxLength: MAX_VISITOR_NOTE_LENGTH }).default(null),

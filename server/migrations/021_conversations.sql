@@ -49,5 +49,3 @@ CREATE TABLE messages (
 
 -- Serves the foreign key check when a rejected account is deleted.
 CREATE INDEX messages_sender_index ON messages (sender_id);
-
-CREATE INDEX users_neighbor_index ON users (normalize_search_text(name), id) WHERE status = 'active';

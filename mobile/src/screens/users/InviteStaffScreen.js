@@ -1,5 +1,6 @@
 import { ONE_TIME_CODE_LIFETIME_HOURS } from '@fanlight/contracts/accounts';
-import { invitationSchema, TEAM_ROLES } from '@fanlight/contracts/users';
+import { STAFF_ROLES } from '@fanlight/contracts/roles';
+import { invitationSchema } from '@fanlight/contracts/users';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceField } from '../../components/forms/ChoiceField';
@@ -11,7 +12,7 @@ import { useInviteUserMutation } from '../../features/users/userApi';
 import { getRoleOption } from '../../features/users/userLabels';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
-const TEAM_ROLE_OPTIONS = TEAM_ROLES.map(getRoleOption);
+const STAFF_ROLE_OPTIONS = STAFF_ROLES.map(getRoleOption);
 
 export function InviteStaffScreen({ navigation }) {
   const [inviteUser] = useInviteUserMutation();
@@ -41,7 +42,7 @@ export function InviteStaffScreen({ navigation }) {
         form={form}
         name="role"
         label="Role"
-        options={TEAM_ROLE_OPTIONS}
+        options={STAFF_ROLE_OPTIONS}
         hint={getRoleOption(role).description}
       />
       <Notice

@@ -1,7 +1,7 @@
-import { tz } from '@date-fns/tz';
+import { formatInstant } from '@fanlight/contracts/buildingTime';
 import { formatMoney } from '@fanlight/contracts/money';
 import { isManager } from '@fanlight/contracts/roles';
-import { format, isAfter } from 'date-fns';
+import { isAfter } from 'date-fns';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, ForbiddenError } from '../../errors.js';
 import { recordAuditEntry } from '../audit/auditService.js';
@@ -9,10 +9,6 @@ import { notifyUsers } from '../notifications/notificationService.js';
 import { enqueueRefund } from '../payments/paymentService.js';
 import * as bookingQueries from './bookingQueries.js';
 import { getBooking, lockBooking, serializeBooking } from './bookingService.js';
-
-function formatInstant(instant, timeZone) {
-  return format(instant, "EEE, MMM d 'at' h:mm a", { in: tz(timeZone) });
-}
 
 /** Cancels a locked, active booking. Returns the cents that will be refunded. */
 async function cancelWithRefund(transaction, booking, { actorId, reason = null }) {

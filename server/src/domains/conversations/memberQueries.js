@@ -6,17 +6,17 @@ import { IS_MESSAGE_VISIBLE } from './conversationQueries.js';
 export function listNeighbors(database, { userId, search, page }) {
   return queryPage(
     database,
-    `SELECT users.id, normalize_search_text(users.name) AS sort_name, summary
+    `SELECT users.id, users.name_sort_key, summary
      FROM users
      JOIN user_summaries USING (id)
      WHERE users.status = 'active' AND users.id <> $1
        AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = users.id)
        AND (contains_search_text(users.name, $2) OR contains_search_text(summary->>'unitLabel', $2))
-       AND (normalize_search_text(users.name), users.id) > ($3, $4)
-     ORDER BY normalize_search_text(users.name), users.id
+       AND (users.name_sort_key, users.id) > ($3, $4)
+     ORDER BY users.name_sort_key, users.id
      LIMIT $5`,
     [userId, search],
-    { keyset: { sortName: TEXT_ASCENDING, id: ID_TIEBREAK }, page },
+    { keyset: { nameSortKey: TEXT_ASCENDING, id: ID_TIEBREAK }, page },
   );
 }
 

@@ -49,7 +49,7 @@ describe('POST /events', () => {
 
     await createEvent(manager);
 
-    expect(await listNotifications(resident)).toMatchObject([{ body: 'Fri, Jan 8, 7:00 PM · Lounge' }]);
+    expect(await listNotifications(resident)).toMatchObject([{ body: 'Fri, Jan 8 at 7:00 PM · Lounge' }]);
   });
 
   it.each([
@@ -104,7 +104,7 @@ describe('PATCH /events/:id', () => {
     await manager.client.patch(`/events/${event.id}`, { place: 'Roof' });
 
     expect(await listNotifications(attendee)).toMatchObject([
-      { title: 'Event changed: Winter social', body: 'Fri, Jan 8, 7:00 PM · Roof' },
+      { title: 'Event changed: Winter social', body: 'Fri, Jan 8 at 7:00 PM · Roof' },
     ]);
   });
 

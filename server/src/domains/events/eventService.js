@@ -1,8 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { tz } from '@date-fns/tz';
+import { formatInstant } from '@fanlight/contracts/buildingTime';
 import { findEventTimeErrors, hasEventEnded } from '@fanlight/contracts/events';
 import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
-import { format } from 'date-fns';
 import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
@@ -47,11 +46,10 @@ function assertCapacityCoversRsvps({ capacity, rsvpCount }) {
 }
 
 function buildNotification(event, user, titlePrefix) {
-  const startText = format(event.start, 'EEE, MMM d, h:mm a', { in: tz(user.timeZone) });
   return {
     category: 'community',
     title: `${titlePrefix}: ${event.title}`,
-    body: `${startText} · ${event.place}`,
+    body: `${formatInstant(event.start, user.timeZone)} · ${event.place}`,
     targetType: 'event',
     targetId: event.id,
     actorId: user.id,

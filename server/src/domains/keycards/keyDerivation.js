@@ -7,7 +7,7 @@ export function generateSeed() {
   return randomBytes(SEED_BYTE_COUNT);
 }
 
-export function deriveHourKey(seed, hourIndex) {
+function deriveHourKey(seed, hourIndex) {
   return createHmac('sha256', seed).update(String(hourIndex)).digest();
 }
 

@@ -1,9 +1,8 @@
+import { STAFF_ROLES } from '@fanlight/contracts/roles';
 import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
 import { getUserRoom, STAFF_ROOM } from '../../realtime/rooms.js';
 import { notifyRoles, notifyUsers } from '../notifications/notificationService.js';
 import * as requestUserQueries from './requestUserQueries.js';
-
-const STAFF_ROLES = ['staff', 'manager'];
 
 const PHRASES_BY_STATUS = {
   in_progress: 'is in progress',

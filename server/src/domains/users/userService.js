@@ -1,12 +1,11 @@
-import { isManager, USER_ROLES } from '@fanlight/contracts/roles';
-import { TEAM_ROLES } from '@fanlight/contracts/users';
+import { isManager, STAFF_ROLES, USER_ROLES } from '@fanlight/contracts/roles';
 import { mapPage } from '../../db/pagination.js';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { recordAuditEntry } from '../audit/auditService.js';
 import { signThumbnailUrl } from '../uploads/photoUrls.js';
 import * as userQueries from './userQueries.js';
 
-const ROLES_BY_GROUP = { residents: ['resident'], team: TEAM_ROLES, all: USER_ROLES };
+const ROLES_BY_GROUP = { residents: ['resident'], team: STAFF_ROLES, all: USER_ROLES };
 
 const MESSAGES_BY_STATUS = {
   pending: 'This account is still waiting for approval.',

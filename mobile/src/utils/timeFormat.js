@@ -1,17 +1,32 @@
 // Every function takes a Date or an ISO string, and the building's `timeZone` from `useBuilding`.
-import { TZDate } from '@date-fns/tz';
-import { differenceInCalendarDays, differenceInHours, differenceInMinutes, format } from 'date-fns';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { differenceInHours, differenceInMinutes, format } from 'date-fns';
+import { daysInWeek, millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { memoizeResults } from './memoize';
 
-const DAYS_PER_WEEK = 7;
 const LABELS_BY_DAY_OFFSET = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const NO_BREAK_SPACE = '\u00a0';
+// On a phone each offset lookup runs the Intl polyfill, and a list formats every item again when one changes.
+const MAX_CACHE_ENTRY_COUNT = 2000;
 
-function convertToZone(instant, timeZone) {
-  return new TZDate(new Date(instant).getTime(), timeZone);
-}
+const formatTimestamp = memoizeResults(
+  (timeMs, timeZone, pattern) =>
+    format(new TZDate(timeMs, timeZone), pattern).replace(/ (?=[AP]M)/, NO_BREAK_SPACE),
+  MAX_CACHE_ENTRY_COUNT,
+);
 
-/** Formats with a date-fns pattern. */
+/** `dayIndex` counts calendar days since 1970 in `timeZone`. */
+const getCalendarDay = memoizeResults((timeMs, timeZone) => {
+  const localTimeMs = timeMs + tzOffset(timeZone, new Date(timeMs)) * millisecondsInMinute;
+  return {
+    dayIndex: Math.floor(localTimeMs / millisecondsInDay),
+    year: new Date(localTimeMs).getUTCFullYear(),
+  };
+}, MAX_CACHE_ENTRY_COUNT);
+
+/** Formats with a date-fns pattern. A line never breaks before AM or PM. */
 export function formatInZone(instant, timeZone, pattern) {
-  return format(convertToZone(instant, timeZone), pattern);
+  return formatTimestamp(new Date(instant).getTime(), timeZone, pattern);
 }
 
 /** `6:00 PM` */
@@ -26,16 +41,17 @@ export function formatLongDay(instant, timeZone) {
 
 /** `Today`, `Yesterday`, `Tomorrow`, `Tuesday` (past week), `Sun, Jan 10` or `Dec 2, 2025` */
 export function formatDayLabel(instant, timeZone, now = new Date()) {
-  const date = convertToZone(instant, timeZone);
-  const today = convertToZone(now, timeZone);
-  const dayOffset = differenceInCalendarDays(date, today);
+  const day = getCalendarDay(new Date(instant).getTime(), timeZone);
+  // Days start on a whole minute, so all calls within a minute can share one cache entry.
+  const today = getCalendarDay(new Date(now).setUTCSeconds(0, 0), timeZone);
+  const dayOffset = day.dayIndex - today.dayIndex;
   if (dayOffset in LABELS_BY_DAY_OFFSET) {
     return LABELS_BY_DAY_OFFSET[dayOffset];
   }
-  if (dayOffset < 0 && dayOffset > -DAYS_PER_WEEK) {
-    return format(date, 'EEEE');
+  if (dayOffset < 0 && dayOffset > -daysInWeek) {
+    return formatInZone(instant, timeZone, 'EEEE');
   }
-  return format(date, date.getFullYear() === today.getFullYear() ? 'EEE, MMM d' : 'MMM d, yyyy');
+  return formatInZone(instant, timeZone, day.year === today.year ? 'EEE, MMM d' : 'MMM d, yyyy');
 }
 
 /** `Today, 6:00 PM` */

@@ -17,9 +17,9 @@ describe('formatDayLabel', () => {
 
 describe('formatDayAndTimeRange', () => {
   it.each([
-    ['2027-01-08T23:00:00Z', '2027-01-09T01:00:00Z', 'Today, 6:00–8:00 PM'],
-    ['2027-01-09T03:00:00Z', '2027-01-09T06:00:00Z', 'Today, 10:00 PM–1:00 AM'],
-    ['2027-01-08T23:00:00Z', '2027-01-10T01:00:00Z', 'Today, 6:00 PM – Tomorrow, 8:00 PM'],
+    ['2027-01-08T23:00:00Z', '2027-01-09T01:00:00Z', 'Today, 6:00–8:00\u00a0PM'],
+    ['2027-01-09T03:00:00Z', '2027-01-09T06:00:00Z', 'Today, 10:00\u00a0PM–1:00\u00a0AM'],
+    ['2027-01-08T23:00:00Z', '2027-01-10T01:00:00Z', 'Today, 6:00\u00a0PM – Tomorrow, 8:00\u00a0PM'],
   ])('formats %s to %s as %s', (start, end, expectedText) => {
     expect(formatDayAndTimeRange(start, end, TIME_ZONE, NOW)).toBe(expectedText);
   });

@@ -22,23 +22,23 @@ describe('buildThreadRows', () => {
     expect(listRowTexts({ messages })).toEqual([
       'Yesterday',
       'Text 1',
-      '11:59 PM',
+      '11:59\u00a0PM',
       'Today',
       'Text 2',
-      '12:01 AM',
+      '12:01\u00a0AM',
     ]);
   });
 
   it('gives consecutive messages one timestamp', () => {
     const messages = [buildMessage(2, { sender: RESIDENT }), buildMessage(1)];
 
-    expect(listRowTexts({ messages })).toEqual(['Today', 'Text 1', 'Text 2', '9:32 AM · Sent']);
+    expect(listRowTexts({ messages })).toEqual(['Today', 'Text 1', 'Text 2', '9:32\u00a0AM · Sent']);
   });
 
   it('omits the first separator while there is an earlier page', () => {
     expect(listRowTexts({ messages: [buildMessage(31)], hasEarlierPage: true })).toEqual([
       'Text 31',
-      '9:32 AM',
+      '9:32\u00a0AM',
     ]);
   });
 
@@ -48,7 +48,7 @@ describe('buildThreadRows', () => {
     expect(listRowTexts({ messages: [buildMessage(1)], queuedItems })).toEqual([
       'Today',
       'Text 1',
-      '9:32 AM',
+      '9:32\u00a0AM',
     ]);
   });
 });

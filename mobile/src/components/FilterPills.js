@@ -1,18 +1,41 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../styles/tokens';
 import { joinDetails } from '../utils/textFormat';
 import { AppText } from './AppText';
 import { PressArea } from './PressArea';
+
+/** Keeps the pill of `selectedValue` as near the middle of the screen as the row allows. */
+function useCenteredPill(selectedValue) {
+  const scrollViewRef = useRef(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [centersByValue, setCentersByValue] = useState({});
+  const selectedCenter = centersByValue[selectedValue];
+
+  useEffect(() => {
+    if (selectedCenter > 0) {
+      scrollViewRef.current.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+    }
+  }, [selectedCenter, windowWidth]);
+
+  function recordPillLayout(value, { x, width }) {
+    setCentersByValue((centers) => ({ ...centers, [value]: x + width / 2 }));
+  }
+
+  return { scrollViewRef, recordPillLayout };
+}
 
 /**
  * `options` is `[{ value, label, count? }]`. It scrolls to the screen's edges from inside the screen margin.
  * `isOutlined` is for a second row of pills, below a tab's sections.
  */
 export function FilterPills({ options, value, isOutlined = false, onChange }) {
+  const { scrollViewRef, recordPillLayout } = useCenteredPill(value);
   const selectedStyle = isOutlined ? styles.selectedOutlinedPill : styles.selectedPill;
   const selectedColor = isOutlined ? colors.primary : colors.inverseText;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -28,6 +51,7 @@ export function FilterPills({ options, value, isOutlined = false, onChange }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={(event) => recordPillLayout(option.value, event.nativeEvent.layout)}
             style={styles.touchTarget}
           >
             <View style={[styles.pill, isOutlined && styles.outlinedPill, isSelected && selectedStyle]}>

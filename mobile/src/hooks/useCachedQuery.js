@@ -2,6 +2,7 @@ import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
 import { isUnavailableRecordError } from '../api/apiError';
 import { useServices } from './useAppContext';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 /** Persists `liveData`, and returns it or, failing that, the persisted copy. Search results are not persisted. */
 function useSnapshot(endpoint, argument, { liveData, error }) {
@@ -21,9 +22,14 @@ function useSnapshot(endpoint, argument, { liveData, error }) {
   return isUnavailable ? undefined : (liveData ?? snapshotCache.readSnapshot(key));
 }
 
-/** Runs a query endpoint. Returns `{ data, error, isFetching, refetch }`, the `query` of `QueryContent`. */
-export function useCachedQuery(endpoint, argument, options) {
-  const { currentData, error, isFetching, refetch } = endpoint.useQuery(argument, options);
+/**
+ * Runs a query endpoint. Returns `{ data, error, isFetching, refetch }`, the `query` of `QueryContent`.
+ * `staleAfterMs` is the age at which a return to the screen refetches. The other options are RTK Query's.
+ */
+export function useCachedQuery(endpoint, argument, { staleAfterMs, ...options } = {}) {
+  const result = endpoint.useQuery(argument, options);
+  useRefetchOnFocus(result, staleAfterMs);
+  const { currentData, error, isFetching, refetch } = result;
   const data = useSnapshot(endpoint, argument, { liveData: currentData, error });
   return { data, error, isFetching, refetch };
 }
@@ -33,8 +39,9 @@ export function useCachedQuery(endpoint, argument, options) {
  * `items` is undefined until there is data. `firstPage` holds a list's extra fields, such as `counts`.
  */
 export function useCachedList(endpoint, argument, options) {
-  const { currentData, error, isFetching, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } =
-    endpoint.useInfiniteQuery(argument, options);
+  const result = endpoint.useInfiniteQuery(argument, options);
+  useRefetchOnFocus(result);
+  const { currentData, error, isFetching, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = result;
   const firstPage = useSnapshot(endpoint, argument, { liveData: currentData?.pages[0], error });
   const items = useMemo(
     () => firstPage && (currentData?.pages ?? [firstPage]).flatMap((page) => page.items),

@@ -1,27 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-const DEFAULT_STALE_AFTER_MS = 60_000;
+export const DEFAULT_STALE_AFTER_MS = 30_000;
 
 /**
- * Refetches `query` when its screen regains focus after at least `staleAfterMs`.
+ * Refetches an RTK Query `result` when its screen regains focus, if it failed or is `staleAfterMs` old.
  * Tabs and covered screens stay mounted, so mounting refreshes them only once.
  */
-export function useRefetchOnFocus(query, { staleAfterMs = DEFAULT_STALE_AFTER_MS } = {}) {
+export function useRefetchOnFocus(result, staleAfterMs = DEFAULT_STALE_AFTER_MS) {
   const navigation = useNavigation();
-  const blurTimeRef = useRef(null);
   const handleFocus = useEffectEvent(() => {
-    if (blurTimeRef.current !== null && Date.now() - blurTimeRef.current >= staleAfterMs) {
-      query.refetch();
+    if (result.isUninitialized || result.isFetching) {
+      return;
+    }
+    if (result.isError || Date.now() - result.fulfilledTimeStamp >= staleAfterMs) {
+      result.refetch();
     }
   });
-
   useEffect(() => navigation.addListener('focus', () => handleFocus()), [navigation]);
-  useEffect(
-    () =>
-      navigation.addListener('blur', () => {
-        blurTimeRef.current = Date.now();
-      }),
-    [navigation],
-  );
 }

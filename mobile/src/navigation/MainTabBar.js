@@ -35,6 +35,15 @@ function MainTabItem({ name, isSelected, unreadCount, onPress }) {
 }
 
 export function MainTabBar({ state, descriptors, navigation, insets }) {
+  function handleTabPress(route, index) {
+    if (index === state.index) {
+      // `useScrollToTop` listens for this event.
+      navigation.emit({ type: 'tabPress', target: route.key });
+    } else {
+      navigation.navigate(route.name);
+    }
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => (
@@ -43,7 +52,7 @@ export function MainTabBar({ state, descriptors, navigation, insets }) {
           name={route.name}
           isSelected={index === state.index}
           unreadCount={descriptors[route.key].options.tabBarBadge}
-          onPress={() => navigation.navigate(route.name)}
+          onPress={() => handleTabPress(route, index)}
         />
       ))}
     </View>

@@ -53,6 +53,7 @@ export function HeroScreen({
       </View>
       <ScrollContent
         onRefresh={onRefresh}
+        refreshTopInset={insets.top}
         onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}
         scrollEventThrottle={32}
         contentStyle={styles.scrollContent}
@@ -85,6 +86,7 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   scrollContent: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
   hero: { backgroundColor: colors.authHeaderBackground, overflow: 'hidden' },
+  offlineBanner: { borderRadius: radii.control },
   body: {
     gap: spacing.md,
     marginTop: -radii.sheet,

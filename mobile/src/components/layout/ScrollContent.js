@@ -4,9 +4,9 @@ import { spacing } from '../../styles/tokens';
 import { useContentBottomInset } from './ScreenFrame';
 
 /** Scrolling content with the screen margin and a gap between children. `onRefresh` adds pull to refresh. */
-export function ScrollContent({ onRefresh, contentStyle, ...scrollViewProps }) {
+export function ScrollContent({ onRefresh, refreshTopInset, contentStyle, ...scrollViewProps }) {
   const bottomInset = useContentBottomInset();
-  const refreshControl = usePullToRefresh(onRefresh);
+  const refreshControl = usePullToRefresh(onRefresh, { topInset: refreshTopInset });
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../styles/tokens';
@@ -52,6 +53,8 @@ export function PagedList({
   empty,
   floatingAction,
 }) {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const bottomInset = useContentBottomInset();
   const refreshControl = usePullToRefresh(list.refetch);
   const cells = useMemo(
@@ -86,6 +89,7 @@ export function PagedList({
   return (
     <View style={[styles.container, isGrid && styles.gridContainer]}>
       <FlashList
+        ref={listRef}
         data={cells}
         renderItem={renderCell}
         keyExtractor={getCellKey}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LightStatusBar } from '../../components/layout/LightStatusBar';
@@ -10,13 +11,16 @@ import { BAND_OVERLAP } from './GreetingBand';
 export function HomeFrame({ band, onRefresh, children }) {
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
-  const refreshControl = usePullToRefresh(onRefresh, { tintColor: colors.inverseText });
+  const refreshControl = usePullToRefresh(onRefresh, { tintColor: colors.inverseText, topInset: insets.top });
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <View style={styles.screen}>
       <LightStatusBar />
       <View style={[styles.backdrop, styles.overscrollBackdrop]} />
       <ScrollView
+        ref={scrollViewRef}
         refreshControl={refreshControl}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.md)}
         scrollEventThrottle={32}

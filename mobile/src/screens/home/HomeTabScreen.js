@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/layout/OfflineBanner';
 import { SetupChecklist } from '../../features/building/SetupChecklist';
@@ -26,11 +25,10 @@ function HomeSections({ home: { updates, personal, desk, management } }) {
   );
 }
 
-export function HomeTabScreen({ navigation }) {
+export function HomeTabScreen() {
   const user = useCurrentUser();
-  const query = useCachedQuery(homeApi.endpoints.getHome);
   // Home stays mounted, and the building's counts change with no event to announce it.
-  useEffect(() => navigation.addListener('focus', query.refetch), [navigation, query.refetch]);
+  const query = useCachedQuery(homeApi.endpoints.getHome, undefined, { staleAfterMs: 0 });
 
   return (
     <HomeFrame

@@ -14,7 +14,6 @@ import { UnderReviewNotice } from '../../features/moderation/UnderReviewNotice';
 import { Byline } from '../../features/people/Byline';
 import { useBuilding } from '../../hooks/useAppContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { spacing } from '../../styles/tokens';
 import { formatDayAndTimeInSentence } from '../../utils/timeFormat';
 
@@ -78,9 +77,8 @@ function ListingDetails({ listing, onRefresh }) {
 }
 
 export function ListingScreen({ route }) {
-  const query = useCachedQuery(listingApi.endpoints.getListing, route.params.id);
   // The item can be sold while the buyer is in its thread.
-  useRefetchOnFocus(query, { staleAfterMs: 0 });
+  const query = useCachedQuery(listingApi.endpoints.getListing, route.params.id, { staleAfterMs: 0 });
   return (
     <QueryScreen title="Listing" query={query}>
       {(listing) => <ListingDetails listing={listing} onRefresh={query.refetch} />}

@@ -8,7 +8,6 @@ import { listingApi } from '../../features/listings/listingApi';
 import { ListingTile } from '../../features/listings/ListingTile';
 import { MarketStallArtwork } from '../../features/listings/MarketStallArtwork';
 import { useCachedList } from '../../hooks/useCachedQuery';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
 const FILTER_OPTIONS = [
   { value: 'all', label: 'All' },
@@ -30,7 +29,6 @@ export function MarketplaceScreen({ navigation }) {
   const [filter, setFilter] = useState('all');
   const [search, setSearch] = useState('');
   const list = useCachedList(listingApi.endpoints.listListings, { filter, search });
-  useRefetchOnFocus(list);
   const sellAction = { label: 'Sell an item', onPress: () => navigation.navigate('ListingForm') };
 
   return (

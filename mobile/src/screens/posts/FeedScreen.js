@@ -5,11 +5,9 @@ import { NewPostPrompt } from '../../features/posts/NewPostPrompt';
 import { postApi } from '../../features/posts/postApi';
 import { PostPanel } from '../../features/posts/PostPanel';
 import { useCachedList } from '../../hooks/useCachedQuery';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
 export function FeedScreen({ navigation }) {
   const list = useCachedList(postApi.endpoints.listPosts);
-  useRefetchOnFocus(list);
   const openForm = () => navigation.navigate('PostForm');
   const renderPost = useCallback(
     (post) => <PostPanel post={post} onOpen={() => navigation.navigate('Post', { id: post.id })} />,

@@ -28,6 +28,9 @@ const deviceAdapters = {
 // Lets a screenshot test, or a developer in the browser console, open any screen directly.
 globalThis.rootNavigation = rootNavigation;
 
+// A multiline TextInput grows with its text on a phone. A textarea has to be told to.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+
 export function DevelopmentApp() {
   return <App apiUrl={apiUrl} deviceAdapters={deviceAdapters} />;
 }

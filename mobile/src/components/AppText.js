@@ -8,6 +8,8 @@ export function AppText({ variant = 'body', color = colors.text, align, style, .
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, Text does not translate `aria-live` for the platform.
+      accessibilityLiveRegion={textProps['aria-live']}
       style={[typography[variant], { color, textAlign: align }, style]}
       {...textProps}
     />

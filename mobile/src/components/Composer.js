@@ -2,9 +2,18 @@ import { countCharacters } from '@fanlight/contracts/fields';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useAction } from '../hooks/useAction';
+import { useLeaveConfirmation } from '../hooks/useLeaveConfirmation';
 import { colors, radii, sizes, spacing, tones, typography } from '../styles/tokens';
 import { Caption, MAX_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
+
+const DISCARD_CONFIRMATION = {
+  title: 'Discard what you wrote?',
+  message: 'It has not been sent.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep writing',
+  isDestructive: true,
+};
 
 /** A text box with a send button, for a Screen's `footer`. The text is cleared only once `onSend(text)` resolves. */
 export function Composer({ placeholder, maxLength, onSend }) {
@@ -15,7 +24,9 @@ export function Composer({ placeholder, maxLength, onSend }) {
     setText((currentText) => (currentText.startsWith(text) ? currentText.slice(text.length) : currentText));
   });
   const isTooLong = text.length > maxLength && countCharacters(text.trim()) > maxLength;
-  const canSend = text.trim() !== '' && !isTooLong && !isSending;
+  const hasDraft = text.trim() !== '' && !isSending;
+  const canSend = hasDraft && !isTooLong;
+  useLeaveConfirmation({ isEnabled: hasDraft, confirmation: DISCARD_CONFIRMATION });
 
   return (
     <>
@@ -32,7 +43,6 @@ export function Composer({ placeholder, maxLength, onSend }) {
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.brand}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          numberOfLines={text === '' ? 1 : undefined}
           value={text}
           onChangeText={setText}
           style={styles.input}

@@ -1,8 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { normalizeError } from '../api/apiError';
+
+/** A screen reader does not read a message that appears beside a field. */
+function announceFieldMessages(messages) {
+  AccessibilityInfo.announceForAccessibility(messages.join(' '));
+}
+
+function announceValidationErrors(errorsByName) {
+  // The error of an array field is a sparse array of its items' errors.
+  const errors = Object.values(errorsByName).flat().filter(Boolean);
+  announceFieldMessages(errors.map((error) => error.message));
+}
 
 /**
  * A react-hook-form form validated by a contract `schema`.
@@ -22,7 +33,11 @@ export function useSaveForm({ schema, defaultValues, onSave, onSaved }) {
     fieldMessages.forEach(([name, message], index) =>
       form.setError(name, { message }, { shouldFocus: index === 0 }),
     );
-    setSaveError(fieldMessages.length > 0 ? null : apiError);
+    if (fieldMessages.length > 0) {
+      announceFieldMessages(fieldMessages.map(([, message]) => message));
+    } else {
+      setSaveError(apiError);
+    }
   }
 
   async function saveValues(values) {
@@ -42,7 +57,7 @@ export function useSaveForm({ schema, defaultValues, onSave, onSaved }) {
     }
     isSavingRef.current = true;
     setSaveError(null);
-    await form.handleSubmit(saveValues)();
+    await form.handleSubmit(saveValues, announceValidationErrors)();
     isSavingRef.current = false;
   }
 

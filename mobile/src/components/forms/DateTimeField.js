@@ -91,7 +91,8 @@ export function DateTimeRangeFields({ form, startName, endName, startLabel, endL
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  date: { flex: 1 },
+  // With large text the time moves below the date.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  date: { flexGrow: 1 },
   time: { minWidth: 128 },
 });

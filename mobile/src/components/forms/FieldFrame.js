@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { tones } from '../../styles/tokens';
 import { AppText, Caption } from '../AppText';
+import { useInvalidFieldRegistration } from './invalidFieldScrolling';
 
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({ label, isOptional = false, hint, error, style, children }) {
+  const fieldRef = useInvalidFieldRegistration(Boolean(error?.message));
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={fieldRef} collapsable={false} style={[styles.frame, style]}>
       {label && (
         <AppText variant="bodyStrong">
           {label}
@@ -14,7 +16,7 @@ export function FieldFrame({ label, isOptional = false, hint, error, style, chil
       )}
       {children}
       {error?.message ? (
-        <Caption role="alert" aria-live="polite" color={tones.danger.text}>
+        <Caption role="alert" color={tones.danger.text}>
           {error.message}
         </Caption>
       ) : (

@@ -1,13 +1,13 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { colors, spacing } from '../../styles/tokens';
 import { OfflineBanner } from '../layout/OfflineBanner';
 import { ScreenFooter } from '../layout/ScreenFrame';
 import { ScreenHeader } from '../layout/ScreenHeader';
-import { useSheets } from '../sheets/SheetProvider';
+import { InvalidFieldsContext, useScrollToInvalidField } from './invalidFieldScrolling';
 import { SubmitButton } from './SubmitButton';
 
 const DISCARD_CONFIRMATION = {
@@ -20,12 +20,10 @@ const DISCARD_CONFIRMATION = {
 
 /** Asks before the screen of an edited, unsaved `form` is left. */
 export function useDiscardConfirmation(form) {
-  const navigation = useNavigation();
-  const { confirmAction } = useSheets();
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    if (form.isSaved() || (await confirmAction(DISCARD_CONFIRMATION))) {
-      navigation.dispatch(data.action);
-    }
+  useLeaveConfirmation({
+    isEnabled: form.formState.isDirty,
+    confirmation: DISCARD_CONFIRMATION,
+    canSkip: form.isSaved,
   });
 }
 
@@ -41,6 +39,7 @@ export function FormScreen({
 }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { invalidFields, scrollViewRef, contentRef } = useScrollToInvalidField(form.formState.submitCount);
   useDiscardConfirmation(form);
 
   return (
@@ -48,12 +47,14 @@ export function FormScreen({
       <ScreenHeader title={title} action={headerAction} />
       <OfflineBanner hint={offlineHint} />
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight - insets.bottom + spacing.xxl}
         extraKeyboardSpace={-insets.bottom}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fields}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.fields}>
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,11 +9,11 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
-import { useSheets } from '../../components/sheets/SheetProvider';
 import { TextButton } from '../../components/TextButton';
 import { ReaderIntro } from '../../features/readers/ReaderIntro';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useAppContext';
+import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { spacing } from '../../styles/tokens';
 
 const LEAVE_CONFIRMATION = {
@@ -38,7 +38,6 @@ function ReaderSetting({ label, value }) {
 export function ReaderTokenScreen({ reader }) {
   const navigation = useNavigation();
   const { apiUrl } = useServices();
-  const { confirmAction } = useSheets();
   const [isCopied, setIsCopied] = useState(false);
   const [copyToken] = useAction(
     async () => {
@@ -47,11 +46,7 @@ export function ReaderTokenScreen({ reader }) {
     },
     { successMessage: 'Token copied' },
   );
-  usePreventRemove(!isCopied, async ({ data }) => {
-    if (await confirmAction(LEAVE_CONFIRMATION)) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useLeaveConfirmation({ isEnabled: !isCopied, confirmation: LEAVE_CONFIRMATION });
 
   return (
     <Screen

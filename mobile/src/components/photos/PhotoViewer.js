@@ -53,7 +53,7 @@ export function PhotoViewer({ urls, initialIndex, onClose }) {
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
-      <GestureHandlerRootView style={styles.viewer}>
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.viewer}>
         <PhotoPager
           urls={urls}
           height={height}

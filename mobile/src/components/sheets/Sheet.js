@@ -29,6 +29,7 @@ function SheetBody({ title, isTall, onClose, children }) {
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
         style={styles.container}
       >
         <Pressable
@@ -44,7 +45,7 @@ function SheetBody({ title, isTall, onClose, children }) {
             <View collapsable={false} style={styles.header}>
               <View style={styles.handle} />
               {title && (
-                <AppText role="heading" variant="title">
+                <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
                   {title}
                 </AppText>
               )}
@@ -58,7 +59,7 @@ function SheetBody({ title, isTall, onClose, children }) {
 }
 
 /**
- * A bottom sheet. The backdrop, a drag and Android's back button call `onClose`.
+ * A bottom sheet. The backdrop, a drag, Android's back button and VoiceOver's escape gesture call `onClose`.
  * Put short content in `SheetContent`; `isTall` makes room for a list.
  * iOS shows one modal at a time, so open no other sheet or system picker while this one is visible.
  */

@@ -21,18 +21,26 @@ export function SheetProvider({ children }) {
   const [prompt, setPrompt] = useState(null);
   const [isVisible, setIsVisible] = useState(false);
   const resultRef = useRef(null);
+  const lastAnswerRef = useRef(Promise.resolve());
 
   const sheets = useMemo(() => {
-    function openPrompt(Component, props) {
+    function showPrompt(Component, props) {
       Keyboard.dismiss();
       return new Promise((resolve) => {
         setPrompt({ Component, props, resolve });
         setIsVisible(true);
       });
     }
+
+    // Prompts are queued: replacing one would leave it unresolved, and on iOS pass its answer to the next.
+    function enqueuePrompt(Component, props) {
+      lastAnswerRef.current = lastAnswerRef.current.then(() => showPrompt(Component, props));
+      return lastAnswerRef.current;
+    }
+
     return {
-      confirmAction: (props) => openPrompt(ConfirmationPrompt, props).then(Boolean),
-      chooseOption: (props) => openPrompt(OptionsPrompt, props),
+      confirmAction: (props) => enqueuePrompt(ConfirmationPrompt, props).then(Boolean),
+      chooseOption: (props) => enqueuePrompt(OptionsPrompt, props),
     };
   }, []);
 

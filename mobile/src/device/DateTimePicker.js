@@ -1,4 +1,6 @@
+import { getDayRange } from '@fanlight/contracts/buildingTime';
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { subSeconds } from 'date-fns';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
@@ -19,6 +21,7 @@ function AndroidPicker({ mode, value, timeZone, minimumDate, maximumDate, onConf
         onConfirm(date);
       },
       onDismiss: onClose,
+      onError: onClose,
     }),
   );
   useEffect(() => {
@@ -42,8 +45,9 @@ function IosPicker({ title, mode, value, timeZone, minimumDate, maximumDate, onC
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}
           value={selectedDate}
-          minimumDate={minimumDate}
-          maximumDate={maximumDate}
+          // iOS clamps the time as well as the day, so the limits are widened to whole days, as on Android.
+          minimumDate={minimumDate && getDayRange(minimumDate, timeZone).start}
+          maximumDate={maximumDate && subSeconds(getDayRange(maximumDate, timeZone).end, 1)}
           timeZoneName={timeZone}
           accentColor={colors.primary}
           themeVariant="light"

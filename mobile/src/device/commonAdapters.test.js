@@ -91,13 +91,14 @@ describe('systemSettings', () => {
 describe('DateTimePicker', () => {
   const PICKED_DATE = new Date('2027-01-10T21:00:00Z');
 
-  function renderPicker() {
+  function renderPicker(overrides) {
     const props = {
       mode: 'date',
       value: new Date(),
       timeZone: 'America/New_York',
       onConfirm: jest.fn(),
       onClose: jest.fn(),
+      ...overrides,
     };
     render(<DateTimePicker {...props} />);
     return props;
@@ -122,6 +123,18 @@ describe('DateTimePicker', () => {
     renderPicker();
 
     expect(getNativeProps().timeZoneName).toBe('America/New_York');
+  });
+
+  // Android's picker widens the limits itself.
+  it('leaves every time of the first and last day selectable', () => {
+    renderPicker({ minimumDate: PICKED_DATE, maximumDate: PICKED_DATE });
+
+    expect(getNativeProps()).toMatchObject(
+      Platform.select({
+        ios: { minimumDate: new Date('2027-01-10T05:00:00Z'), maximumDate: new Date('2027-01-11T04:59:59Z') },
+        android: { minimumDate: PICKED_DATE, maximumDate: PICKED_DATE },
+      }),
+    );
   });
 
   it('confirms the picked date', () => {

@@ -1,6 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { ErrorBoundary } from '@sentry/react-native';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
@@ -20,10 +21,13 @@ import { CrashScreen } from './CrashScreen';
 import { createAppServices } from './createAppServices';
 import { startApp } from './startApp';
 
+// The icon library would load its font only after the first screen has drawn without icons.
+const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, MaterialDesignIcons };
+
 preventAutoHideAsync();
 
 function AppContent() {
-  const [areFontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isSessionLoading = useSelector(selectIsSessionLoading);
   const isOffline = useSelector(selectIsOffline);
   const user = useCurrentUser();

@@ -13,7 +13,7 @@ export function AmenityCard({ amenity }) {
   const { currency } = useBuilding();
   return (
     <Panel onPress={() => navigation.navigate('Amenity', { id: amenity.id })} style={styles.card}>
-      <AmenityPicture scene={amenity.scene} imageUrl={amenity.imageUrl} style={styles.picture} />
+      <AmenityPicture scene={amenity.scene} imageUrl={amenity.thumbnailUrl} style={styles.picture} />
       <View style={styles.summary}>
         <View style={styles.text}>
           <AppText variant="heading" numberOfLines={2}>

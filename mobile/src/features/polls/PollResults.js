@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { colors } from '../../styles/tokens';
@@ -8,10 +7,6 @@ import { formatCount, joinDetails } from '../../utils/textFormat';
 import { pollOptionStyles } from './pollOptionStyles';
 
 function ResultBar({ option, percentage, isChosen, isHighlighted }) {
-  const barPercentage = useSharedValue(percentage);
-  const widthStyle = useAnimatedStyle(() => ({ width: `${barPercentage.get()}%` }));
-  useEffect(() => barPercentage.set(withTiming(percentage)), [barPercentage, percentage]);
-
   return (
     <View
       accessible
@@ -24,7 +19,9 @@ function ResultBar({ option, percentage, isChosen, isHighlighted }) {
       style={[pollOptionStyles.option, isChosen && pollOptionStyles.chosenOption]}
     >
       <View style={StyleSheet.absoluteFill}>
-        <Animated.View style={[styles.bar, isHighlighted && styles.highlightedBar, widthStyle]} />
+        <Animated.View
+          style={[styles.bar, isHighlighted && styles.highlightedBar, { width: `${percentage}%` }]}
+        />
       </View>
       <AppText variant="bodyStrong" style={pollOptionStyles.text}>
         {option.text}
@@ -56,7 +53,12 @@ export function PollResults({ poll: { options, totalVotes }, chosenOptionId }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flex: 1, backgroundColor: colors.neutralFill },
+  bar: {
+    flex: 1,
+    backgroundColor: colors.neutralFill,
+    transitionProperty: 'width',
+    transitionDuration: '300ms',
+  },
   highlightedBar: { backgroundColor: colors.primarySoft },
   percentage: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -1,10 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useCurrentUser } from '../features/session/sessionSlice';
+import { useSelector } from 'react-redux';
+import { selectRejectedUser, useCurrentUser } from '../features/session/sessionSlice';
 import { colors } from '../styles/tokens';
 import { ACTIVE_USER_ROUTES } from './activeUserRoutes';
 import { rootNavigation } from './rootNavigation';
-import { PENDING_ROUTES, SIGNED_OUT_ROUTES } from './routes/authRoutes';
+import { PENDING_ROUTES, REJECTED_ROUTES, SIGNED_OUT_ROUTES } from './routes/authRoutes';
 
 const ScreenStack = createNativeStackNavigator();
 
@@ -20,7 +21,10 @@ const THEME = {
   },
 };
 
-function listRoutes(user) {
+function listRoutes({ user, rejectedUser }) {
+  if (rejectedUser) {
+    return REJECTED_ROUTES;
+  }
   if (!user) {
     return SIGNED_OUT_ROUTES;
   }
@@ -33,10 +37,11 @@ function listRoutes(user) {
 /** Holds only the screens that the session's status and role may reach. */
 export function SessionNavigator() {
   const user = useCurrentUser();
+  const rejectedUser = useSelector(selectRejectedUser);
   return (
     <NavigationContainer key={user?.status} ref={rootNavigation} theme={THEME}>
       <ScreenStack.Navigator screenOptions={{ headerShown: false }}>
-        {listRoutes(user).map(({ name, component, options }) => (
+        {listRoutes({ user, rejectedUser }).map(({ name, component, options }) => (
           <ScreenStack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </ScreenStack.Navigator>

@@ -1,7 +1,7 @@
+import { FactColumns } from '../../components/FactColumns';
 import { useBuilding } from '../../hooks/useAppContext';
 import { formatInZone } from '../../utils/timeFormat';
 import { ROLE_LABELS } from '../people/peopleLabels';
-import { FactColumns } from './FactColumns';
 
 export function AccountFacts({ user }) {
   const { timeZone } = useBuilding();
@@ -10,5 +10,5 @@ export function AccountFacts({ user }) {
     { label: 'Role', value: ROLE_LABELS[user.role] },
     { label: 'Joined', value: formatInZone(user.createdAt, timeZone, 'MMM yyyy') },
   ];
-  return <FactColumns facts={facts} />;
+  return <FactColumns facts={facts} valueVariant="bodyStrong" />;
 }

@@ -36,7 +36,7 @@ export const AUDIT_CATEGORIES = {
 };
 
 function describeVisitor(hostName) {
-  return hostName ? `${hostName}’s visitor` : 'a walk-in';
+  return hostName ? `a visitor for ${hostName}` : 'a walk-in';
 }
 
 function buildSentence({ action, actorId, actorName, subjectUserId, subjectName, detail }) {

@@ -18,6 +18,7 @@ describe('describeAuditEntry', () => {
 
   it.each([
     ['Dana hid Maya’s post', { action: 'moderation.hidden' }],
+    ['Dana checked in a visitor for Maya', { action: 'visitor.checked_in' }],
     ['Dana checked in a walk-in', { action: 'visitor.checked_in', subjectName: null }],
     ['The server administrator invited Maya', { action: 'account.invited', actorName: null }],
     ['Maya was refunded after cancelling', { action: 'booking.refunded', actorId: 'user-2' }],

@@ -27,13 +27,13 @@ const APPEARANCES_BY_STATE = {
 };
 
 /** Home's dark card. All of it is one button, because it is pressed at the door with full hands. */
-export function KeyCardButton({ style }) {
+export function KeyCardButton() {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const { hint, label, icon, color, fill } = APPEARANCES_BY_STATE[useKeyCard().state];
 
   return (
-    <View style={[styles.card, style]}>
+    <View style={styles.card}>
       <PressArea
         aria-label="Open key card"
         accessibilityHint={hint}

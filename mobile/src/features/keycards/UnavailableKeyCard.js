@@ -2,7 +2,7 @@ import { CARD_REVOKED_MESSAGE, CREDENTIAL_LIFETIME_HOURS } from '@fanlight/contr
 import { ActivityIndicator } from 'react-native';
 import { Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { callPhoneNumber } from '../../components/links';
+import { CallDeskButton } from '../../components/CallDeskButton';
 import { useBuilding } from '../../hooks/useAppContext';
 import { colors } from '../../styles/tokens';
 import { KeyCardFace } from './KeyCardFace';
@@ -55,14 +55,7 @@ export function UnavailableKeyCard({ state, query }) {
           onPress={query.refetch}
         />
       )}
-      {deskPhone && (
-        <Button
-          label="Call the front desk"
-          icon="phone-outline"
-          variant={canRetry ? 'darkRaised' : 'accent'}
-          onPress={() => callPhoneNumber(deskPhone)}
-        />
-      )}
+      {deskPhone && <CallDeskButton deskPhone={deskPhone} variant={canRetry ? 'darkRaised' : 'accent'} />}
       {canRetry && query.error && (
         <Caption role="alert" color={colors.inverseSecondaryText} align="center">
           {query.error.message}

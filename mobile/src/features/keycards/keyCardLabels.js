@@ -1,5 +1,6 @@
 import { REFUSAL_REASONS } from '@fanlight/contracts/keycards';
 import { joinDetails } from '../../utils/textFormat';
+import { formatInZone } from '../../utils/timeFormat';
 import { formatUnit, ROLE_LABELS } from '../people/peopleLabels';
 
 export const CARD_STATE_PILLS = {
@@ -39,4 +40,10 @@ export const REFUSAL_TEXTS = {
 /** `Unit 12B · Resident` */
 export function describeHolder(holder) {
   return joinDetails(formatUnit(holder.unitLabel), ROLE_LABELS[holder.role]);
+}
+
+/** The day on which a card entered its current state: `Jun 1, 2026`. */
+export function formatStateStartDate({ state, issuedAt, expiresAt, revokedAt }, timeZone) {
+  const startTimesByState = { active: issuedAt, expired: expiresAt, revoked: revokedAt };
+  return formatInZone(startTimesByState[state], timeZone, 'MMM d, yyyy');
 }

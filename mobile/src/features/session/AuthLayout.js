@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Logo } from '../../components/artwork/Logo';
 import { StreetArtwork } from '../../components/artwork/StreetArtwork';
-import { IconButton } from '../../components/IconButton';
+import { BackButton } from '../../components/BackButton';
 import { colors, sizes, spacing } from '../../styles/tokens';
 
 const ARTWORK_HEIGHT = 184;
@@ -16,7 +15,6 @@ const KEYBOARD_CLEARANCE = 144;
 
 /** The cream header over a plain form, for the screens before Home. */
 export function AuthLayout({ title, subtitle, hasBackButton = false, isCompact = false, children }) {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const hasFullArtwork = useWindowDimensions().height >= MIN_FULL_ARTWORK_WINDOW_HEIGHT && !isCompact;
 
@@ -29,16 +27,7 @@ export function AuthLayout({ title, subtitle, hasBackButton = false, isCompact =
         contentContainerStyle={styles.content}
       >
         <View style={styles.brand}>
-          {hasBackButton && (
-            <IconButton
-              icon="chevron-left"
-              iconSize={28}
-              label="Back"
-              fill={colors.surface}
-              onPress={navigation.goBack}
-              style={styles.backButton}
-            />
-          )}
+          {hasBackButton && <BackButton style={styles.backButton} />}
           <Logo />
           <AppText variant="display" allowFontScaling={false}>
             Fanlight

@@ -6,6 +6,7 @@ import {
   markSessionEnded,
   markSessionEnding,
   markSessionStarted,
+  markUserRejected,
   selectCurrentUser,
   setCurrentUser,
 } from './sessionSlice';
@@ -74,7 +75,8 @@ export function endSession(reason) {
     await clearUserData(reason);
     dispatch(baseApi.util.resetApiState());
     // Rejection deletes a pending account, which the phone sees as a refused refresh.
-    dispatch(markSessionEnded(reason === 'expired' && user.status === 'pending' ? 'rejected' : reason));
+    const isRejected = reason === 'expired' && user.status === 'pending';
+    dispatch(isRejected ? markUserRejected(user) : markSessionEnded(reason));
   };
 }
 

@@ -5,6 +5,7 @@ import { ItemRow } from '../../components/ItemRow';
 import { describeEmptySearch, PagedList } from '../../components/lists/PagedList';
 import { useCachedList } from '../../hooks/useCachedQuery';
 import { joinDetails } from '../../utils/textFormat';
+import { formatUnit } from '../people/peopleLabels';
 import { unitApi } from './unitApi';
 
 const NO_UNITS = {
@@ -17,7 +18,7 @@ function UnitOptionList({ search, onSelect }) {
   const list = useCachedList(unitApi.endpoints.listUnits, { search });
   const renderUnit = useCallback(
     (unit) => {
-      const title = `Unit ${unit.label}`;
+      const title = formatUnit(unit.label);
       const residentNames = unit.residentNames.join(', ');
       return (
         <ItemRow

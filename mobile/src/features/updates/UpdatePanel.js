@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ItemRow } from '../../components/ItemRow';
@@ -10,11 +9,10 @@ import { UpdateIcon } from './UpdateIcon';
 import { formatUpdateDetails, URGENT_PILL } from './updateLabels';
 
 /** An update in the list, with the start of its text. */
-export function UpdatePanel({ update }) {
-  const navigation = useNavigation();
+export function UpdatePanel({ update, onPress }) {
   const { timeZone } = useBuilding();
   return (
-    <Panel onPress={() => navigation.navigate('Update', { id: update.id })} style={styles.panel}>
+    <Panel onPress={onPress} style={styles.panel}>
       <View>
         <ItemRow
           leading={<UpdateIcon update={update} />}

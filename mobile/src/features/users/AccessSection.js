@@ -1,6 +1,6 @@
 import { ItemRow } from '../../components/ItemRow';
+import { MenuLink, MenuSection } from '../../components/MenuSection';
 import { useAction } from '../../hooks/useAction';
-import { MenuLink, MenuSection } from '../accounts/MenuSection';
 import { useSuspendUserMutation } from './userApi';
 
 function SuspensionRow({ user }) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { ItemRow } from '../../components/ItemRow';
+import { MenuLink, MenuSection } from '../../components/MenuSection';
 import { useSheets } from '../../components/sheets/SheetProvider';
 import { announceSuccess } from '../../components/toasts';
 import { useAction } from '../../hooks/useAction';
 import { joinDetails } from '../../utils/textFormat';
-import { MenuLink, MenuSection } from '../accounts/MenuSection';
 import { formatUnit, ROLE_LABELS } from '../people/peopleLabels';
 import { useIssueOneTimeCodeMutation, useUpdateUserMutation } from './userApi';
 import { getRoleOption, ROLE_OPTIONS } from './userLabels';

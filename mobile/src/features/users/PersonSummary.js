@@ -11,24 +11,21 @@ import { AccountFacts } from '../accounts/AccountFacts';
 import { startEmail } from './startEmail';
 import { getAccountPill } from './userLabels';
 
-const ACTIVE_PILL = { label: 'Active', tone: 'success' };
-
 function ContactButton(buttonProps) {
   return <Button isCompact variant="tinted" style={styles.button} {...buttonProps} />;
 }
 
 export function PersonSummary({ user }) {
+  const pill = getAccountPill(user);
   return (
     <Panel style={styles.card}>
       <View style={styles.identity}>
-        <PersonAvatar person={user} size={72} />
+        <PersonAvatar person={user} size={56} />
         <View style={styles.text}>
-          <AppText role="heading" variant="title">
-            {user.name}
-          </AppText>
+          <AppText variant="heading">{user.name}</AppText>
           <Caption selectable>{user.email}</Caption>
           {user.phone && <Caption selectable>{user.phone}</Caption>}
-          <StatusPill {...(getAccountPill(user) ?? ACTIVE_PILL)} style={styles.pill} />
+          {pill && <StatusPill {...pill} style={styles.pill} />}
         </View>
       </View>
       <View style={styles.buttons}>
@@ -45,7 +42,7 @@ export function PersonSummary({ user }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   pill: { alignSelf: 'flex-start', marginTop: 6 },
   buttons: { flexDirection: 'row', gap: spacing.sm },

@@ -3,7 +3,8 @@ import { ItemRow } from '../../components/ItemRow';
 import { useBuilding } from '../../hooks/useAppContext';
 import { joinDetails } from '../../utils/textFormat';
 import { formatClockTime, formatDayAndTimeInSentence, formatDayLabel } from '../../utils/timeFormat';
-import { useDeskAction } from './useDeskAction';
+import { DeskActionButton } from './DeskActionButton';
+import { useDeskState } from './useDeskState';
 import { VisitorAvatar } from './VisitorAvatar';
 import { VISITOR_STATUS_PILLS } from './visitorLabels';
 
@@ -24,7 +25,7 @@ function describeTiming(visitor, { isEarly, timeZone }) {
 export function DeskVisitorRow({ visitor }) {
   const navigation = useNavigation();
   const { timeZone } = useBuilding();
-  const { button, isEarly } = useDeskAction(visitor, { isCompact: true });
+  const { isEarly, hasAction } = useDeskState(visitor);
 
   return (
     <ItemRow
@@ -34,9 +35,11 @@ export function DeskVisitorRow({ visitor }) {
         visitor.unitLabel ?? visitor.hostName,
         describeTiming(visitor, { isEarly, timeZone }),
       )}
-      status={button ? undefined : VISITOR_STATUS_PILLS[visitor.status]}
-      action={button}
-      onPress={() => navigation.navigate('VisitorPass', { id: visitor.id })}
+      status={hasAction ? undefined : VISITOR_STATUS_PILLS[visitor.status]}
+      action={
+        hasAction && <DeskActionButton key={visitor.id} visitor={visitor} isEarly={isEarly} isCompact />
+      }
+      onPress={() => navigation.navigate('VisitorPass', { id: visitor.id, isAtDesk: true })}
     />
   );
 }

@@ -7,15 +7,19 @@ import { formatPassCode } from './visitorLabels';
 // Six digits fit the smallest QR version.
 const QR_MODULE_COUNT = 21;
 
-export function PassCode({ passCode }) {
+export function PassQrCode({ passCode, size }) {
+  return <QrCode value={passCode} size={size} moduleCount={QR_MODULE_COUNT} label="Pass QR code" />;
+}
+
+export function PassCode({ passCode, hint = 'Show it at the front desk' }) {
   return (
     <View style={styles.container}>
-      <QrCode value={passCode} size={232} moduleCount={QR_MODULE_COUNT} label="Pass QR code" />
+      <PassQrCode passCode={passCode} size={232} />
       <Caption>Pass code</Caption>
       <AppText variant="code" maxFontSizeMultiplier={1.2}>
         {formatPassCode(passCode)}
       </AppText>
-      <Caption>Show it at the front desk</Caption>
+      <Caption align="center">{hint}</Caption>
     </View>
   );
 }

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 import { AppText, Caption } from '../../components/AppText';
 import { IconCircle } from '../../components/IconCircle';
 import { ItemRow } from '../../components/ItemRow';
 import { Panel } from '../../components/Panel';
 import { useBuilding } from '../../hooks/useAppContext';
-import { colors, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/textFormat';
 import { formatDayAndTime } from '../../utils/timeFormat';
+import { DashedDivider } from './DashedDivider';
 import { PassCode } from './PassCode';
 import { VisitorAvatar } from './VisitorAvatar';
 import { VISITOR_STATUS_PILLS } from './visitorLabels';
@@ -41,7 +41,7 @@ function PassOutcome({ visitor }) {
   );
 }
 
-export function PassTicket({ visitor }) {
+export function PassTicket({ visitor, codeHint }) {
   return (
     <Panel style={styles.ticket}>
       <ItemRow
@@ -50,13 +50,9 @@ export function PassTicket({ visitor }) {
         subtitle={describeHost(visitor)}
         status={VISITOR_STATUS_PILLS[visitor.status]}
       />
-      <View style={styles.perforation}>
-        <Svg aria-hidden width="100%" height={2}>
-          <Line x1={0} y1={1} x2="100%" y2={1} stroke={colors.border} strokeWidth={2} strokeDasharray="6 4" />
-        </Svg>
-      </View>
+      <DashedDivider />
       {visitor.status === 'expected' ? (
-        <PassCode passCode={visitor.passCode} />
+        <PassCode passCode={visitor.passCode} hint={codeHint} />
       ) : (
         <PassOutcome visitor={visitor} />
       )}
@@ -66,7 +62,6 @@ export function PassTicket({ visitor }) {
 
 const styles = StyleSheet.create({
   ticket: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.xl },
-  perforation: { marginHorizontal: -spacing.lg },
   outcome: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xl },
   outcomeTitle: { marginTop: spacing.sm },
 });

@@ -10,6 +10,8 @@ export const SIGNED_OUT_ROUTES = [
   { name: 'EnterCode', component: EnterCodeScreen },
 ];
 
+export const REJECTED_ROUTES = [{ name: 'Waiting', component: WaitingScreen }, ...SIGNED_OUT_ROUTES];
+
 export const PENDING_ROUTES = [
   { name: 'Waiting', component: WaitingScreen },
   { name: 'DeleteAccount', component: DeleteAccountScreen },

@@ -4,8 +4,8 @@ import { SwitchRow } from '../../components/forms/SwitchField';
 import { ItemRow } from '../../components/ItemRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { MenuSection } from '../../components/MenuSection';
 import { RowGroup } from '../../components/RowGroup';
-import { MenuSection } from '../../features/accounts/MenuSection';
 import { useMutedCategories } from '../../features/accounts/useMutedCategories';
 import { AlertsDeniedNotice } from '../../features/notifications/AlertsDeniedNotice';
 import { useCurrentUser } from '../../features/session/sessionSlice';
@@ -77,7 +77,7 @@ export function NotificationSettingsScreen() {
             />
           ))}
         </MenuSection>
-        <Caption align="center">What you switch off still appears in your inbox.</Caption>
+        <Caption align="center">What you switch off still appears in Notifications.</Caption>
       </ScrollContent>
     </Screen>
   );

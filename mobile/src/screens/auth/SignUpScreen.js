@@ -10,13 +10,14 @@ import { useGetPublicBuildingQuery } from '../../features/session/sessionApi';
 import { startSession } from '../../features/session/sessionThunks';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
-export function SignUpScreen() {
+/** `params` holds the `name` and `email` of a rejected sign-up. */
+export function SignUpScreen({ route }) {
   const dispatch = useDispatch();
   const { data: building } = useGetPublicBuildingQuery();
   const [signUp] = useSignUpMutation();
   const form = useSaveForm({
     schema: signUpSchema,
-    defaultValues: { name: '', unit: '', email: '', password: '' },
+    defaultValues: { name: '', unit: '', email: '', password: '', ...route.params },
     onSave: async (values) => dispatch(startSession(await signUp(values).unwrap())),
   });
   useDiscardConfirmation(form);

@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
+import { CallDeskButton } from '../../components/CallDeskButton';
 import { OfflineBanner } from '../../components/layout/OfflineBanner';
-import { callPhoneNumber } from '../../components/links';
+import { StepList } from '../../components/StepList';
 import { TextButton } from '../../components/TextButton';
-import { ApprovalSteps } from '../../features/accounts/ApprovalSteps';
+import { listPendingSteps, listRejectedSteps } from '../../features/accounts/approvalSteps';
 import { useSignOut } from '../../features/accounts/useSignOut';
 import { AuthLayout } from '../../features/session/AuthLayout';
 import { sessionApi } from '../../features/session/sessionApi';
-import { useCurrentUser } from '../../features/session/sessionSlice';
+import { selectRejectedUser, useCurrentUser } from '../../features/session/sessionSlice';
 import { useBuilding } from '../../hooks/useAppContext';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { radii, spacing } from '../../styles/tokens';
@@ -15,7 +17,7 @@ import { radii, spacing } from '../../styles/tokens';
 // A pending account cannot open a socket.
 const POLLING_INTERVAL_MS = 5000;
 
-export function WaitingScreen({ navigation }) {
+function PendingSignUp({ navigation }) {
   const user = useCurrentUser();
   const building = useBuilding();
   const signOut = useSignOut();
@@ -26,16 +28,9 @@ export function WaitingScreen({ navigation }) {
   return (
     <AuthLayout title="Waiting for approval" subtitle={`Management at ${building.name} has your sign-up.`}>
       <OfflineBanner hint="We will check when you reconnect" style={styles.offlineBanner} />
-      <ApprovalSteps user={user} />
+      <StepList steps={listPendingSteps(user)} />
       <View style={styles.actions}>
-        {building.deskPhone && (
-          <Button
-            label="Call the front desk"
-            icon="phone-outline"
-            variant="tinted"
-            onPress={() => callPhoneNumber(building.deskPhone)}
-          />
-        )}
+        {building.deskPhone && <CallDeskButton deskPhone={building.deskPhone} />}
         <View style={styles.links}>
           <TextButton label="Sign out" tone="neutral" onPress={signOut} />
           <TextButton
@@ -47,6 +42,28 @@ export function WaitingScreen({ navigation }) {
       </View>
     </AuthLayout>
   );
+}
+
+function RejectedSignUp({ user, navigation }) {
+  const { name, email, building } = user;
+  return (
+    <AuthLayout title="Sign-up not approved" subtitle={`Management at ${building.name} can tell you why.`}>
+      <StepList steps={listRejectedSteps(user)} />
+      <View style={styles.actions}>
+        <Button label="Sign up again" onPress={() => navigation.navigate('SignUp', { name, email })} />
+        {building.deskPhone && <CallDeskButton deskPhone={building.deskPhone} />}
+        <TextButton label="Go to sign in" tone="neutral" onPress={() => navigation.replace('SignIn')} />
+      </View>
+    </AuthLayout>
+  );
+}
+
+export function WaitingScreen({ navigation }) {
+  const rejectedUser = useSelector(selectRejectedUser);
+  if (rejectedUser) {
+    return <RejectedSignUp user={rejectedUser} navigation={navigation} />;
+  }
+  return <PendingSignUp navigation={navigation} />;
 }
 
 const styles = StyleSheet.create({

@@ -174,15 +174,33 @@ describe('WaitingScreen', () => {
     expect(await screen.findByText('Hello, Maya')).toBeVisible();
   });
 
-  it('offers another sign-up after rejection', async () => {
+  async function renderRejectedSignUp() {
     const backend = await renderWaitingScreen();
     backend.setRoute('GET /me', UNAUTHENTICATED);
     backend.setRoute('POST /auth/refresh', UNAUTHENTICATED);
     setAppState('active');
+  }
+
+  it('reports a rejection', async () => {
+    await renderRejectedSignUp();
+
+    expect(await screen.findByText('Sign-up not approved')).toBeVisible();
+  });
+
+  it('prefills the next sign-up after a rejection', async () => {
+    await renderRejectedSignUp();
 
     await pressButton('Sign up again');
 
-    expect(await screen.findByText('Create your account')).toBeVisible();
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue(RESIDENT.email);
+  });
+
+  it('leads to Sign in after a rejection', async () => {
+    await renderRejectedSignUp();
+
+    await pressButton('Go to sign in');
+
+    expect(await screen.findByText('Welcome home')).toBeVisible();
   });
 
   it('signs out without claiming a rejection', async () => {

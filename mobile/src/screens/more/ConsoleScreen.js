@@ -1,7 +1,7 @@
+import { FactColumns } from '../../components/FactColumns';
+import { MenuLink, MenuSection } from '../../components/MenuSection';
 import { Panel } from '../../components/Panel';
-import { FactColumns } from '../../features/accounts/FactColumns';
 import { MenuLayout } from '../../features/accounts/MenuLayout';
-import { MenuLink, MenuSection } from '../../features/accounts/MenuSection';
 import { userApi } from '../../features/users/userApi';
 import { getPendingCountPill } from '../../features/users/userLabels';
 import { useCachedQuery } from '../../hooks/useCachedQuery';

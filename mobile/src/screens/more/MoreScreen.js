@@ -1,11 +1,11 @@
 import { hasStaffAccess, isManager } from '@fanlight/contracts/roles';
 import { ItemRow } from '../../components/ItemRow';
 import { callPhoneNumber } from '../../components/links';
+import { MenuLink, MenuSection } from '../../components/MenuSection';
 import { RowGroup } from '../../components/RowGroup';
 import { TextButton } from '../../components/TextButton';
 import { CurrentUserCard } from '../../features/accounts/CurrentUserCard';
 import { MenuLayout } from '../../features/accounts/MenuLayout';
-import { MenuLink, MenuSection } from '../../features/accounts/MenuSection';
 import { useSignOut } from '../../features/accounts/useSignOut';
 import { sessionApi } from '../../features/session/sessionApi';
 import { useCurrentUser } from '../../features/session/sessionSlice';
@@ -41,7 +41,7 @@ function FrontDeskSection() {
         title="Resident lookup"
       />
       <MenuLink routeName="DayBookings" icon="calendar-today-outline" tone="info" title="Today’s bookings" />
-      <MenuLink routeName="ScanKeyCard" icon="qrcode-scan" tone="info" title="Check a key card" />
+      <MenuLink routeName="ScanKeyCard" icon="qrcode-scan" tone="info" title="Scan a key card" />
     </MenuSection>
   );
 }
@@ -65,7 +65,7 @@ function BuildingSection() {
   return (
     <MenuSection title="Building">
       <MenuLink routeName="Updates" icon="bullhorn-outline" tone="warning" title="Updates" />
-      <MenuLink routeName="Inbox" icon="inbox-outline" tone="warning" title="Inbox" />
+      <MenuLink routeName="Inbox" icon="bell-outline" tone="warning" title="Notifications" />
       {deskPhone && (
         <ItemRow
           icon="phone-outline"
@@ -85,7 +85,7 @@ function SettingsSection() {
     <MenuSection title="Settings">
       <MenuLink
         routeName="NotificationSettings"
-        icon="bell-outline"
+        icon="bell-cog-outline"
         tone="neutral"
         title="Notification settings"
       />

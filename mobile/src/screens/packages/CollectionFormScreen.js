@@ -1,15 +1,13 @@
 import { packageCollectionSchema } from '@fanlight/contracts/packages';
+import { View } from 'react-native';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { ItemRow } from '../../components/ItemRow';
-import { RowGroup } from '../../components/RowGroup';
+import { SectionHeading } from '../../components/SectionHeading';
 import { announceSuccess } from '../../components/toasts';
 import { useRecordCollectionMutation } from '../../features/packages/packageApi';
-import { formatPackageTitle, formatRecipientNames } from '../../features/packages/packageLabels';
-import { PackageThumbnail } from '../../features/packages/PackageThumbnail';
-import { formatUnit } from '../../features/people/peopleLabels';
+import { ShippingLabel } from '../../features/packages/ShippingLabel';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { joinDetails } from '../../utils/textFormat';
 
 /** Records that someone other than a recipient collected `params.parcel`. */
 export function CollectionFormScreen({ navigation, route }) {
@@ -27,24 +25,37 @@ export function CollectionFormScreen({ navigation, route }) {
 
   return (
     <FormScreen title="Hand over package" form={form} submitLabel="Mark as collected">
-      <RowGroup>
-        <ItemRow
-          leading={<PackageThumbnail parcel={parcel} />}
-          title={formatPackageTitle(parcel)}
-          subtitle={joinDetails(formatUnit(parcel.unitLabel), formatRecipientNames(parcel))}
-        />
-      </RowGroup>
+      <ShippingLabel parcel={parcel} />
       <TextField
         form={form}
         name="collectorName"
         label="Collected by"
         placeholder="Their full name"
-        hint={parcel.recipients.length > 0 && 'The residents will see this name.'}
+
         autoFocus
         autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={form.submitForm}
       />
+      <View>
+        <SectionHeading title="What happens" />
+        {parcel.recipients.length > 0 && (
+          <ItemRow
+            isExpanded
+            icon="bell-outline"
+            tone="info"
+            title="The residents are told"
+            subtitle="They see who collected it, and when."
+          />
+        )}
+        <ItemRow
+          isExpanded
+          icon="check-bold"
+          tone="success"
+          title="It moves to Collected"
+          subtitle="You can undo a handover from there."
+        />
+      </View>
     </FormScreen>
   );
 }

@@ -1,10 +1,9 @@
 import { hasStaffAccess } from '@fanlight/contracts/roles';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { CallDeskButton } from '../../components/CallDeskButton';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { QueryScreen } from '../../components/layout/QueryScreen';
-import { callPhoneNumber } from '../../components/links';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { StatusPill } from '../../components/StatusPill';
 import { CollectionButton } from '../../features/packages/CollectionButton';
@@ -22,16 +21,7 @@ function renderFooter(parcel, { isStaff, deskPhone }) {
   if (isStaff) {
     return parcel.status === 'waiting' && <CollectionButton parcel={parcel} />;
   }
-  return (
-    deskPhone && (
-      <Button
-        label="Call the front desk"
-        icon="phone-outline"
-        variant="tinted"
-        onPress={() => callPhoneNumber(deskPhone)}
-      />
-    )
-  );
+  return deskPhone && <CallDeskButton deskPhone={deskPhone} />;
 }
 
 export function PackageScreen({ route }) {

@@ -13,6 +13,7 @@ import { PickupBanner } from '../../features/packages/PickupBanner';
 import { useCurrentUser } from '../../features/session/sessionSlice';
 import { useBuilding } from '../../hooks/useAppContext';
 import { useCachedList } from '../../hooks/useCachedQuery';
+import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
 import { formatDayLabel } from '../../utils/timeFormat';
 
 // The desk keeps this screen open while colleagues log packages. A notification refreshes a resident's list.
@@ -49,7 +50,9 @@ export function PackagesScreen({ navigation }) {
     (parcel) => formatDayLabel(parcel.collectedAt ?? parcel.createdAt, timeZone),
     [timeZone],
   );
-  const { waiting, collectedToday } = (!search && list.firstPage?.counts) || {};
+  const counts = useLastDefinedValue(list.firstPage?.counts);
+  // The counts cover every package, so they would contradict search results.
+  const { waiting, collectedToday } = counts && !search ? counts : {};
   const statusOptions = [
     { value: 'waiting', label: 'Waiting', count: waiting },
     { value: 'collected', label: 'Collected', count: collectedToday > 0 && `${collectedToday} today` },

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { subMinutes } from 'date-fns';
 import { buildPage } from '../../../test/fakeBackend';
 import { fillField, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
 import { RESIDENT, STAFF } from '../../../test/userFixtures';
@@ -115,6 +116,18 @@ describe('PackageFormScreen', () => {
 });
 
 describe('PackageScreen', () => {
+  it.each([
+    ['25 min', 25],
+    ['5 h', 330],
+    ['2 days', 3000],
+  ])('shows "%s" for a package held %i minutes', async (expectedText, minuteCount) => {
+    const parcel = { ...COLLECTED_PARCEL, createdAt: subMinutes(COLLECTED_PARCEL.collectedAt, minuteCount) };
+
+    await renderPackageScreen('Package', { parcel });
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
   it('removes a package after confirmation', async () => {
     await renderPackageScreen('Package');
 

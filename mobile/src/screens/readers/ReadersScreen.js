@@ -5,11 +5,11 @@ import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
 import { readerApi } from '../../features/readers/readerApi';
 import { ReaderArtwork } from '../../features/readers/ReaderArtwork';
-import { ReaderRow } from '../../features/readers/ReaderRow';
+import { ReaderTile } from '../../features/readers/ReaderTile';
 import { useCachedList } from '../../hooks/useCachedQuery';
 
 function renderReader(reader) {
-  return <ReaderRow key={reader.id} reader={reader} />;
+  return <ReaderTile key={reader.id} reader={reader} />;
 }
 
 export function ReadersScreen({ navigation }) {
@@ -25,6 +25,7 @@ export function ReadersScreen({ navigation }) {
     >
       <PagedList
         list={list}
+        layout="grid"
         renderItem={renderReader}
         header={
           hasReaders && (

@@ -6,6 +6,7 @@ import { announceSuccess } from '../../components/toasts';
 import { PhotoField } from '../../features/photos/PhotoField';
 import { buildFormPhotos, usePhotoUploader } from '../../features/photos/uploadPhotos';
 import { useCreateUpdateMutation, useEditUpdateMutation } from '../../features/updates/updateApi';
+import { UpdatePreview } from '../../features/updates/UpdatePreview';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 function buildDefaultValues({ title = '', body = '', urgent = false, imageId, thumbnailUrl } = {}) {
@@ -38,6 +39,7 @@ export function UpdateFormScreen({ navigation, route: { params = {} } }) {
       form={form}
       submitLabel={update ? 'Save changes' : 'Post to everyone'}
     >
+      <UpdatePreview form={form} storedUpdate={update} />
       <TextField form={form} name="title" label="Title" placeholder="What is happening?" nextField="body" />
       <TextField
         form={form}

@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CallDeskButton } from '../../components/CallDeskButton';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { QueryScreen } from '../../components/layout/QueryScreen';
-import { callPhoneNumber } from '../../components/links';
 import { StatusPill } from '../../components/StatusPill';
 import { Byline } from '../../features/people/Byline';
 import { useCurrentUser } from '../../features/session/sessionSlice';
@@ -44,17 +44,6 @@ function EditUpdateButton({ update }) {
   );
 }
 
-function CallDeskButton({ deskPhone }) {
-  return (
-    <Button
-      label="Questions? Call the desk"
-      icon="phone-outline"
-      variant="tinted"
-      onPress={() => callPhoneNumber(deskPhone)}
-    />
-  );
-}
-
 export function UpdateScreen({ route }) {
   const canManage = isManager(useCurrentUser());
   const { timeZone, deskPhone } = useBuilding();
@@ -73,7 +62,7 @@ export function UpdateScreen({ route }) {
             canManage ? (
               <EditUpdateButton update={update} />
             ) : (
-              deskPhone && <CallDeskButton deskPhone={deskPhone} />
+              deskPhone && <CallDeskButton deskPhone={deskPhone} label="Questions? Call the desk" />
             )
           }
         >

@@ -1,4 +1,5 @@
 import { isManager } from '@fanlight/contracts/roles';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/layout/Screen';
@@ -11,10 +12,6 @@ import { UpdatePanel } from '../../features/updates/UpdatePanel';
 import { useCachedList } from '../../hooks/useCachedQuery';
 import { spacing } from '../../styles/tokens';
 
-function renderUpdate(update) {
-  return <UpdatePanel update={update} />;
-}
-
 function getSectionTitle(update) {
   return update.isPinned ? 'Pinned' : 'Latest';
 }
@@ -22,6 +19,12 @@ function getSectionTitle(update) {
 export function UpdatesScreen({ navigation }) {
   const canPost = isManager(useCurrentUser());
   const list = useCachedList(updateApi.endpoints.listUpdates);
+  const renderUpdate = useCallback(
+    (update) => (
+      <UpdatePanel update={update} onPress={() => navigation.navigate('Update', { id: update.id })} />
+    ),
+    [navigation],
+  );
   const postAction = { label: 'Post update', icon: 'plus', onPress: () => navigation.navigate('UpdateForm') };
 
   return (

@@ -128,6 +128,12 @@ describe('UpdateFormScreen', () => {
     return app;
   }
 
+  it('previews the typed title', async () => {
+    await renderFilledForm(buildUpdate());
+
+    expect(await screen.findByText('Water off', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   it('posts an urgent update', async () => {
     const { backend } = await renderFilledForm(buildUpdate());
     fireEvent.press(screen.getByRole('switch'));

@@ -8,6 +8,7 @@ import { PeopleArtwork } from '../../features/users/PeopleArtwork';
 import { userApi } from '../../features/users/userApi';
 import { UserRow } from '../../features/users/UserRow';
 import { useCachedList } from '../../hooks/useCachedQuery';
+import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
 
 const QUERIES_BY_FILTER = {
   residents: { status: 'active', group: 'residents' },
@@ -32,7 +33,7 @@ export function PeopleScreen({ navigation }) {
   const [search, setSearch] = useState('');
   // A search covers everyone, because a manager may not know the status of the person they need.
   const list = useCachedList(userApi.endpoints.listUsers, search ? { search } : QUERIES_BY_FILTER[filter]);
-  const counts = list.firstPage?.counts;
+  const counts = useLastDefinedValue(list.firstPage?.counts);
   const filterOptions = [
     { value: 'residents', label: 'Residents', count: counts?.residents },
     { value: 'team', label: 'Team', count: counts?.team },

@@ -3,6 +3,7 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Notice } from '../../components/Notice';
+import { KeyCardPanel } from '../../features/keycards/KeyCardPanel';
 import { useCurrentUser } from '../../features/session/sessionSlice';
 import { AccessSection } from '../../features/users/AccessSection';
 import { AccountSettingsSection } from '../../features/users/AccountSettingsSection';
@@ -12,8 +13,6 @@ import { UnitOccupancyNotice } from '../../features/users/UnitOccupancyNotice';
 import { userApi, useReinstateUserMutation } from '../../features/users/userApi';
 import { useAction } from '../../hooks/useAction';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
-
-const TITLE = 'Account';
 
 function ReinstateButton({ user }) {
   const [reinstateUser] = useReinstateUserMutation();
@@ -47,18 +46,19 @@ export function PersonScreen({ navigation, route }) {
   }
 
   return (
-    <QueryScreen title={TITLE} query={query}>
+    <QueryScreen title="Account" query={query}>
       {(user) => (
-        <Screen title={TITLE} footer={renderFooter(user)}>
+        <Screen title={user.name} footer={renderFooter(user)}>
           <ScrollContent onRefresh={query.refetch}>
             <PersonSummary user={user} />
             {user.status === 'pending' && <UnitOccupancyNotice user={user} />}
-            {user.role === 'resident' && !user.unitId && (
+            {user.role === 'resident' && user.status !== 'suspended' && !user.unitId && (
               <Notice
                 tone="warning"
                 message="A resident needs a unit for packages, requests and paid bookings."
               />
             )}
+            {user.keyCard && <KeyCardPanel card={user.keyCard} />}
             <AccountSettingsSection user={user} />
             {!isOwnAccount && <AccessSection user={user} />}
           </ScrollContent>

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { buildAccount } from '../../../test/accountFixtures';
 import { buildErrorResponse, buildPage } from '../../../test/fakeBackend';
+import { buildKeyCard } from '../../../test/keyCardFixtures';
 import { fillField, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
 import { MANAGER, STAFF } from '../../../test/userFixtures';
 
@@ -139,6 +140,16 @@ describe('PersonScreen', () => {
 
     await screen.findByText('Noah Bennett is now in unit 9D');
     expect((await waitForRequest(backend, 'PATCH /users/user-1')).body).toEqual({ unitId: unit.id });
+  });
+
+  it('revokes the key card after confirmation', async () => {
+    const keyCard = buildKeyCard();
+    await renderPerson(buildAccount({ keyCard }), { 'POST /keycards/card-1/revoke': keyCard });
+
+    await pressButton('Revoke card');
+    await pressButton('Yes, revoke it');
+
+    expect(await screen.findByText('Card revoked')).toBeOnTheScreen();
   });
 
   it('suspends after confirmation', async () => {

@@ -17,7 +17,7 @@ export function ScanPassScreen({ navigation }) {
       announceFailure('No pass for today has that code.');
       return;
     }
-    navigation.replace('VisitorPass', { id: visitor.id });
+    navigation.replace('VisitorPass', { id: visitor.id, isAtDesk: true });
   });
 
   return (

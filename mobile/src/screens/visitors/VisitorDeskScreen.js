@@ -11,6 +11,7 @@ import { DeskVisitorRow } from '../../features/visitors/DeskVisitorRow';
 import { visitorApi } from '../../features/visitors/visitorApi';
 import { useCachedList } from '../../hooks/useCachedQuery';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
 
 // The desk keeps this screen open all shift while residents add passes.
 const POLLING_INTERVAL_MS = 20_000;
@@ -40,7 +41,7 @@ export function VisitorDeskScreen({ navigation }) {
     (visitor) => (isAfter(visitor.windowStart, now) ? 'Later today' : 'Due now'),
     [now],
   );
-  const counts = list.firstPage?.counts;
+  const counts = useLastDefinedValue(list.firstPage?.counts);
   const statusOptions = [
     { value: 'expected', label: 'Expected', count: counts?.expected },
     { value: 'checked_in', label: 'Checked in', count: counts?.checkedIn },

@@ -1,4 +1,4 @@
-import { MAX_VISIT_ADVANCE_DAYS, visitorSchema } from '@fanlight/contracts/visitors';
+import { findVisitWindowErrors, MAX_VISIT_ADVANCE_DAYS, visitorSchema } from '@fanlight/contracts/visitors';
 import { addDays, addHours, roundToNearestMinutes } from 'date-fns';
 import { useState } from 'react';
 import { DateTimeRangeFields } from '../../components/forms/DateTimeField';
@@ -9,6 +9,15 @@ import { VisitorFields } from '../../features/visitors/VisitorFields';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const DEFAULT_VISIT_HOURS = 4;
+
+const formSchema = visitorSchema.test('visitWindow', (values, { createError }) => {
+  const messagesByField = findVisitWindowErrors(values, new Date());
+  if (!messagesByField) {
+    return true;
+  }
+  const [path] = Object.keys(messagesByField);
+  return createError({ path, message: messagesByField[path] });
+});
 
 function buildDefaultValues({ visitor, previousVisitor }, now) {
   const { name = '', type = 'guest', note = '' } = visitor ?? previousVisitor ?? {};
@@ -32,7 +41,7 @@ export function VisitorFormScreen({ navigation, route: { params = {} } }) {
   const [createVisitor] = useCreateVisitorMutation();
   const [updateVisitor] = useUpdateVisitorMutation();
   const form = useSaveForm({
-    schema: visitorSchema,
+    schema: formSchema,
     defaultValues: buildDefaultValues(params, now),
     onSave: (values) =>
       (visitor ? updateVisitor({ id: visitor.id, ...values }) : createVisitor(values)).unwrap(),

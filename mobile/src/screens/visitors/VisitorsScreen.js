@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { FilterPills } from '../../components/FilterPills';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/lists/PagedList';
+import { UpcomingPassCard } from '../../features/visitors/UpcomingPassCard';
 import { visitorApi } from '../../features/visitors/visitorApi';
 import { VisitorRow } from '../../features/visitors/VisitorRow';
 import { useBuilding } from '../../hooks/useAppContext';
@@ -20,7 +21,11 @@ const EMPTY_TEXTS_BY_PERIOD = {
   past: { title: 'No past visitors', hint: 'People you have invited will be listed here.' },
 };
 
-function renderVisitor(visitor) {
+function renderUpcomingVisitor(visitor) {
+  return <UpcomingPassCard visitor={visitor} />;
+}
+
+function renderPastVisitor(visitor) {
   return <VisitorRow visitor={visitor} />;
 }
 
@@ -40,7 +45,8 @@ export function VisitorsScreen({ navigation }) {
       <PagedList
         key={period}
         list={list}
-        renderItem={renderVisitor}
+        layout={period === 'upcoming' ? 'cards' : 'rows'}
+        renderItem={period === 'upcoming' ? renderUpcomingVisitor : renderPastVisitor}
         getSectionTitle={getSectionTitle}
         empty={{ ...EMPTY_TEXTS_BY_PERIOD[period], artwork: <DoorArtwork />, action: addAction }}
       />

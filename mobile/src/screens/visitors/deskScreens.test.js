@@ -1,10 +1,17 @@
+import { getDayRange } from '@fanlight/contracts/buildingTime';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { addHours, subMinutes } from 'date-fns';
+import { addHours, addMilliseconds, subMinutes } from 'date-fns';
 import { buildPage } from '../../../test/fakeBackend';
 import { createFakeDeviceAdapters } from '../../../test/fakeDeviceAdapters';
 import { fillField, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
-import { RESIDENT, STAFF } from '../../../test/userFixtures';
+import { BUILDING, RESIDENT, STAFF } from '../../../test/userFixtures';
 import { buildVisitor } from '../../../test/visitorFixtures';
+
+/** The visit starts in the last millisecond of the building's day, so it is early at any time of day. */
+function buildEarlyVisitor() {
+  const { end } = getDayRange(new Date(), BUILDING.timeZone);
+  return buildVisitor({ windowStart: addMilliseconds(end, -1), windowEnd: addHours(end, 1) });
+}
 
 function renderAsStaff(screenName, visitor) {
   const routes = {
@@ -26,7 +33,7 @@ describe('VisitorDeskScreen', () => {
   });
 
   it('asks before an early check-in', async () => {
-    await renderAsStaff('VisitorDesk', buildVisitor({ windowStart: addHours(new Date(), 1) }));
+    await renderAsStaff('VisitorDesk', buildEarlyVisitor());
 
     await pressButton('Check in Jordan Lee');
 
@@ -51,6 +58,41 @@ describe('VisitorDeskScreen', () => {
     await screen.findByText('Jordan Lee');
 
     expect(screen.queryByText('Undo')).toBeNull();
+  });
+});
+
+describe('VisitorPassScreen at the desk', () => {
+  function renderPass(visitor) {
+    const routes = { 'GET /visitors/visitor-1': visitor };
+    return renderApp({ user: STAFF, screenName: 'VisitorPass', params: { id: visitor.id }, routes });
+  }
+
+  it('warns of a pass for a later day', async () => {
+    await renderPass(buildVisitor({ windowStart: addHours(new Date(), 48) }));
+
+    expect(await screen.findByText(/^Not valid today/)).toBeVisible();
+  });
+
+  it('offers no check-in for a later day', async () => {
+    await renderPass(buildVisitor({ windowStart: addHours(new Date(), 48) }));
+
+    await screen.findByText('Jordan Lee');
+
+    expect(screen.queryByText('Check in')).toBeNull();
+  });
+
+  it('offers staff the check-in of their own visitor', async () => {
+    await renderAsStaff('ScanPass', buildVisitor({ hostId: STAFF.id }));
+
+    fireEvent(await screen.findByTestId('camera'), 'scan', '048291');
+
+    expect(await screen.findByText('Check in')).toBeVisible();
+  });
+
+  it('warns of a pass that starts later today', async () => {
+    await renderPass(buildEarlyVisitor());
+
+    expect(await screen.findByText(/^Not due yet/)).toBeVisible();
   });
 });
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addHours } from 'date-fns';
+import { addHours, subHours } from 'date-fns';
+import { setStringAsync } from 'expo-clipboard';
 import { buildErrorResponse, buildPage } from '../../../test/fakeBackend';
 import { setNetworkConnected } from '../../../test/fakeNetwork';
 import {
@@ -14,6 +15,8 @@ import { buildVisitor } from '../../../test/visitorFixtures';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///pass.png' }));
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
 const VISITOR = buildVisitor();
 
 describe('VisitorsScreen', () => {
@@ -23,6 +26,15 @@ describe('VisitorsScreen', () => {
     await pressButton('Add visitor');
 
     expect(await screen.findByText('Create pass')).toBeVisible();
+  });
+
+  it('copies the code of an upcoming pass', async () => {
+    await renderApp({ screenName: 'Visitors', routes: { 'GET /visitors': buildPage([VISITOR]) } });
+
+    await pressButton('Copy the code of Jordan Lee');
+
+    await screen.findByText('Code copied');
+    expect(setStringAsync).toHaveBeenCalledWith('048291');
   });
 
   it('shows the cached list after an offline cold start', async () => {
@@ -77,6 +89,16 @@ describe('VisitorFormScreen', () => {
 
     const { body } = await waitForRequest(backend, 'POST /visitors');
     expect(body.windowEnd).toBe(addHours(windowStart, 4).toISOString());
+  });
+
+  it('refuses a window that ends before it starts', async () => {
+    await renderFilledForm(VISITOR);
+    await pressButton(/^Until time/);
+    fireEvent(screen.getByTestId('date-time-picker'), 'pick', subHours(new Date(), 2));
+
+    await pressButton('Create pass');
+
+    expect(await screen.findByText('The visit must end after it starts.')).toBeVisible();
   });
 
   it('shows a field message from the server', async () => {

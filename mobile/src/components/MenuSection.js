@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { ItemRow } from '../../components/ItemRow';
-import { RowGroup } from '../../components/RowGroup';
-import { SectionHeading } from '../../components/SectionHeading';
+import { ItemRow } from './ItemRow';
+import { RowGroup } from './RowGroup';
+import { SectionHeading } from './SectionHeading';
 
 export function MenuSection({ title, children }) {
   return (

@@ -1,13 +1,8 @@
-import { canUndoCheckIn } from '@fanlight/contracts/visitors';
-import { isAfter } from 'date-fns';
 import { Button } from '../../components/Button';
 import { useAction } from '../../hooks/useAction';
 import { useBuilding } from '../../hooks/useAppContext';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatClockTime } from '../../utils/timeFormat';
 import { useCheckInVisitorMutation, useUndoCheckInMutation } from './visitorApi';
-
-const CLOCK_INTERVAL_MS = 10_000;
 
 function CheckInButton({ visitor, isEarly, isCompact }) {
   const { timeZone } = useBuilding();
@@ -54,21 +49,10 @@ function UndoCheckInButton({ visitor, isCompact }) {
   );
 }
 
-/** Returns `{ button, isEarly }`. `button` is the desk's action on `visitor` right now, or null when it has none. */
-export function useDeskAction(visitor, { isCompact = false } = {}) {
-  const now = useCurrentTime(CLOCK_INTERVAL_MS);
-  if (visitor?.status === 'expected') {
-    const isEarly = isAfter(visitor.windowStart, now);
-    return {
-      isEarly,
-      button: <CheckInButton key={visitor.id} visitor={visitor} isEarly={isEarly} isCompact={isCompact} />,
-    };
+/** Checks in an expected `visitor`, or undoes their check-in. */
+export function DeskActionButton({ visitor, isEarly, isCompact = false }) {
+  if (visitor.status === 'expected') {
+    return <CheckInButton visitor={visitor} isEarly={isEarly} isCompact={isCompact} />;
   }
-  if (visitor && canUndoCheckIn(visitor, now)) {
-    return {
-      isEarly: false,
-      button: <UndoCheckInButton key={visitor.id} visitor={visitor} isCompact={isCompact} />,
-    };
-  }
-  return { isEarly: false, button: null };
+  return <UndoCheckInButton visitor={visitor} isCompact={isCompact} />;
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Caption } from '../../components/AppText';
-import { colors, spacing } from '../../styles/tokens';
+import { colors, spacing } from '../styles/tokens';
+import { AppText, Caption } from './AppText';
 
 /** Values side by side, each above its label. `facts` is `[{ label, value }]`; a null value is left out. */
 export function FactColumns({ facts, valueVariant = 'heading' }) {

@@ -23,6 +23,13 @@ export function findKeyCardById(database, { cardId, now }) {
   return queryRow(database, `${SELECT_CARDS} WHERE key_cards.id = $2`, [now, cardId]);
 }
 
+export function findCurrentKeyCard(database, { userId, now }) {
+  return queryRow(database, `${SELECT_CARDS} WHERE key_cards.user_id = $2 AND key_cards.is_current`, [
+    now,
+    userId,
+  ]);
+}
+
 export function listCurrentKeyCards(database, { now, state, search, page }) {
   return queryPage(
     database,

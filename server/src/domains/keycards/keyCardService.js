@@ -39,6 +39,12 @@ async function getKeyCard(context, cardId, database = context.pool) {
   return serializeKeyCard(context, card);
 }
 
+/** Returns null for a user who has never had a card. */
+export async function findUserKeyCard(context, userId) {
+  const card = await keyCardQueries.findCurrentKeyCard(context.pool, { userId, now: context.clock.now() });
+  return card && serializeKeyCard(context, card);
+}
+
 /** Issues a card that replaces any earlier one, and returns `{ id }`. The caller has locked the user row. */
 export async function issueKeyCard({ clock }, transaction, userId) {
   const now = clock.now();

@@ -39,7 +39,7 @@ export function registerUserRoutes(router, context) {
   });
 
   router.get('/users/:id', requireManager, async (request, response) => {
-    response.json(await userService.getUser(context, request.params.id));
+    response.json(await userService.getUserWithKeyCard(context, request.params.id));
   });
 
   router.patch('/users/:id', requireManager, async (request, response) => {

@@ -2,6 +2,7 @@ import { isManager, STAFF_ROLES, USER_ROLES } from '@fanlight/contracts/roles';
 import { mapPage } from '../../db/pagination.js';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { recordAuditEntry } from '../audit/auditService.js';
+import { findUserKeyCard } from '../keycards/keyCardService.js';
 import { signThumbnailUrl } from '../uploads/photoUrls.js';
 import * as userQueries from './userQueries.js';
 
@@ -70,6 +71,11 @@ export async function getUser(context, userId, database = context.pool) {
   const user = await userQueries.findUserById(database, userId);
   assertUserExists(user);
   return serializeUser(context, user);
+}
+
+export async function getUserWithKeyCard(context, userId) {
+  const [user, keyCard] = await Promise.all([getUser(context, userId), findUserKeyCard(context, userId)]);
+  return { ...user, keyCard };
 }
 
 export async function listUsers(context, { search, status, group, ...page }) {

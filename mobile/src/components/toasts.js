@@ -59,7 +59,8 @@ const styles = StyleSheet.create({
     ...shadows.overlay,
     // A toast covers the header, whose buttons must keep working.
     pointerEvents: 'none',
-    maxWidth: '90%',
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -6,7 +6,7 @@ import { EmptyState } from './EmptyState';
 
 function describeError(error, retryAction) {
   if (isUnavailableRecordError(error)) {
-    return { artwork: <SearchArtwork />, title: 'Nothing to see here', hint: error.message };
+    return { artwork: <SearchArtwork />, title: 'We could not open this', hint: error.message };
   }
   if (error.code === NO_CONNECTION_ERROR.code) {
     const hint = 'This will load when you are back online.';

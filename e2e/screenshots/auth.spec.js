@@ -44,5 +44,5 @@ test('waiting for approval', async ({ openApp, backend }) => {
   await captureScreen(page, 'auth/waiting', { readyText: 'Waiting for approval', includeNarrow: true });
   const { items } = await backend.requestAs('dana', 'GET /users?search=noah');
   await backend.requestAs('dana', `POST /users/${items[0].id}/reject`);
-  await captureScreen(page, 'auth/rejected', { readyText: 'Sign up again' });
+  await captureScreen(page, 'auth/rejected', { readyText: 'Sign up again', includeNarrow: true });
 });

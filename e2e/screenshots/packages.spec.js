@@ -12,7 +12,10 @@ test('desk packages', async ({ openApp }) => {
   await pressButton(page, 'Hand over Amazon package for 9D');
   await captureScreen(page, 'packages/collector-choice', { readyText: 'Someone else' });
   await pressButton(page, 'Someone else');
-  await captureScreen(page, 'packages/collector-form', { readyText: 'Mark as collected' });
+  await captureScreen(page, 'packages/collector-form', {
+    readyText: 'Mark as collected',
+    includeNarrow: true,
+  });
   await fillField(page, 'Collected by', LONG_NAME);
   await pressButton(page, 'Mark as collected');
   await captureScreen(page, 'packages/detail-collected', { readyText: 'Undo handover', includeNarrow: true });

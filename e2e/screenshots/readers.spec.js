@@ -6,7 +6,7 @@ import { testListStates } from '../support/listStates.js';
 test('door readers', async ({ openApp }) => {
   const page = await openApp('dana');
   await openScreen(page, 'Readers');
-  await captureScreen(page, 'readers/list', { readyText: 'Front door' });
+  await captureScreen(page, 'readers/list', { readyText: 'Front door', includeNarrow: true });
   await pressButton(page, 'Remove Gym');
   await captureScreen(page, 'readers/list-remove', { readyText: 'Keep reader' });
   await pressButton(page, 'Keep reader');

@@ -49,6 +49,8 @@ test('update form', async ({ openApp }) => {
   await failRequests(page, '/updates');
   await fillField(page, 'Title', 'Fire alarm test');
   await fillField(page, 'Message', 'The alarms will sound for a few minutes at 11 AM on Tuesday.');
+  await page.getByRole('switch', { name: 'Urgent' }).click();
+  await captureScreen(page, 'updates/form-urgent', { readyText: 'Post to everyone', includeNarrow: true });
   await pressButton(page, 'Post to everyone');
   await captureScreen(page, 'updates/form-failed', { readyText: 'Try again' });
 });

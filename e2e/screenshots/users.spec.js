@@ -32,7 +32,7 @@ test('people', async ({ openApp }) => {
 test('active person', async ({ openApp, backend }) => {
   const page = await openApp('dana');
   await openPerson(page, backend, 'elena');
-  await captureScreen(page, 'users/person', { readyText: 'End access' });
+  await captureScreen(page, 'users/person', { readyText: 'End access', includeNarrow: true });
   await getText(page, 'Change role').click();
   await captureScreen(page, 'users/person-role', { readyText: 'Choose a role' });
   await pressButton(page, 'Close');

@@ -15,7 +15,7 @@ import { failRequests } from '../support/responses.js';
 test('visitor lists', async ({ openApp }) => {
   const page = await openApp('maya');
   await openScreen(page, 'Visitors');
-  await captureScreen(page, 'visitors/upcoming', { readyText: 'Jordan Lee' });
+  await captureScreen(page, 'visitors/upcoming', { readyText: 'Jordan Lee', includeNarrow: true });
   await pressTab(page, 'Past');
   await captureScreen(page, 'visitors/past', { readyText: 'Chris Novak', includeNarrow: true });
   await setOffline(page, true);
@@ -84,6 +84,20 @@ test('visitor desk', async ({ openApp }) => {
   await captureScreen(page, 'visitors/desk-checked-in', { readyText: 'Undo' });
   await fillField(page, 'Code, name or unit', 'Zebediah');
   await captureScreen(page, 'visitors/desk-no-matches', { readyText: 'No matches' });
+});
+
+test('early pass at the desk', async ({ openApp }) => {
+  const page = await openApp('luis');
+  await openScreen(page, 'VisitorDesk');
+  await getText(page, 'Tom Weiss').click();
+  await captureScreen(page, 'visitors/pass-staff-early', { readyText: 'Pass code' });
+});
+
+test('later-day pass at the desk', async ({ openApp, backend }) => {
+  const page = await openApp('luis');
+  const { items } = await backend.requestAs('maya', 'GET /visitors');
+  await openScreen(page, 'VisitorPass', { id: items.at(-1).id });
+  await captureScreen(page, 'visitors/pass-staff-later-day', { readyText: 'Pass code' });
 });
 
 test('walk-in form', async ({ openApp }) => {

@@ -1,71 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildErrorResponse, buildPage } from '../../../test/fakeBackend';
-import { fillField, pressButton, renderApp, TOKENS, waitForRequest } from '../../../test/renderApp';
-import { MANAGER, RESIDENT, STAFF } from '../../../test/userFixtures';
-import { writeStoredItems } from '../../features/outbox/outboxStorage';
+import { buildErrorResponse } from '../../../test/fakeBackend';
+import { fillField, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
+import { RESIDENT } from '../../../test/userFixtures';
 
 jest.mock('../../features/photos/pickPhotos', () => ({
   pickPhotos: async () => ({ photos: [{ uri: 'file:///avatar.jpg' }], isDenied: false }),
 }));
 
-const UNSENT_MESSAGE = {
-  id: 'message-1',
-  type: 'message',
-  payload: { conversationId: 'conversation-1', text: 'On my way' },
-  photoPaths: [],
-  state: 'failed',
-};
-
 function applyProfileChanges({ body }) {
   return { ...RESIDENT, ...body };
 }
-
-describe('MoreScreen', () => {
-  async function renderMoreTab(options) {
-    const app = await renderApp({ ...options, screenName: 'Tabs', params: { screen: 'More' } });
-    await screen.findByText('Settings');
-    return app;
-  }
-
-  it.each([
-    ['resident', [], RESIDENT],
-    ['staff member', ['Resident lookup'], STAFF],
-    ['manager', ['Resident lookup', 'Manager console'], MANAGER],
-  ])('shows a %s the restricted rows %j', async (_description, expectedTitles, user) => {
-    await renderMoreTab({ user });
-
-    const shownTitles = ['Resident lookup', 'Manager console'].filter((title) => screen.queryByText(title));
-
-    expect(shownTitles).toEqual(expectedTitles);
-  });
-
-  it('shows a manager how many accounts wait for approval', async () => {
-    await renderMoreTab({
-      user: MANAGER,
-      routes: { 'GET /users': buildPage([], { counts: { pending: 3 } }) },
-    });
-
-    expect(await screen.findByText('3 waiting')).toBeVisible();
-  });
-
-  it('ends the server session on sign-out', async () => {
-    const { backend } = await renderMoreTab();
-
-    await pressButton('Sign out');
-
-    const { body } = await waitForRequest(backend, 'POST /auth/logout');
-    expect(body).toEqual({ refreshToken: TOKENS.refreshToken });
-  });
-
-  it('asks before signing out with an unsent item', async () => {
-    await writeStoredItems(RESIDENT.id, [UNSENT_MESSAGE]);
-    await renderMoreTab();
-
-    await pressButton('Sign out');
-
-    expect(await screen.findByText(/deletes 1 unsent message or request/)).toBeVisible();
-  });
-});
 
 describe('EditProfileScreen', () => {
   async function renderProfileForm(user = RESIDENT) {

@@ -1,9 +1,10 @@
 import { FactColumns } from '../../components/FactColumns';
+import { BandScreen } from '../../components/layout/BandScreen';
 import { MenuLink, MenuSection } from '../../components/MenuSection';
 import { Panel } from '../../components/Panel';
-import { MenuLayout } from '../../features/accounts/MenuLayout';
 import { userApi } from '../../features/users/userApi';
 import { getPendingCountPill } from '../../features/users/userLabels';
+import { useBuilding } from '../../hooks/useAppContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 
 const UNKNOWN_COUNTS = { residents: '–', team: '–', pending: '–' };
@@ -22,9 +23,15 @@ function UserCountsCard({ counts = UNKNOWN_COUNTS }) {
 }
 
 export function ConsoleScreen() {
+  const building = useBuilding();
   const { data: counts, refetch } = useCachedQuery(userApi.endpoints.getUserCounts);
   return (
-    <MenuLayout title="Manager console" card={<UserCountsCard counts={counts} />} onRefresh={refetch}>
+    <BandScreen
+      overline={building.name}
+      title="Manager console"
+      topCards={<UserCountsCard counts={counts} />}
+      onRefresh={refetch}
+    >
       <MenuSection title="Community">
         <MenuLink
           routeName="Approvals"
@@ -105,6 +112,6 @@ export function ConsoleScreen() {
           subtitle="What managers and staff did"
         />
       </MenuSection>
-    </MenuLayout>
+    </BandScreen>
   );
 }

@@ -1,11 +1,11 @@
 import { hasStaffAccess, isManager } from '@fanlight/contracts/roles';
 import { ItemRow } from '../../components/ItemRow';
+import { BandScreen } from '../../components/layout/BandScreen';
 import { callPhoneNumber } from '../../components/links';
 import { MenuLink, MenuSection } from '../../components/MenuSection';
 import { RowGroup } from '../../components/RowGroup';
 import { TextButton } from '../../components/TextButton';
 import { CurrentUserCard } from '../../features/accounts/CurrentUserCard';
-import { MenuLayout } from '../../features/accounts/MenuLayout';
 import { useSignOut } from '../../features/accounts/useSignOut';
 import { sessionApi } from '../../features/session/sessionApi';
 import { useCurrentUser } from '../../features/session/sessionSlice';
@@ -105,7 +105,13 @@ export function MoreScreen({ navigation }) {
   const user = useCurrentUser();
   const [fetchCurrentUser] = sessionApi.useLazyGetCurrentUserQuery();
   return (
-    <MenuLayout isTabRoot title="More" card={<CurrentUserCard user={user} />} onRefresh={fetchCurrentUser}>
+    <BandScreen
+      isTabRoot
+      overline={user.building.name}
+      title="More"
+      topCards={<CurrentUserCard user={user} />}
+      onRefresh={fetchCurrentUser}
+    >
       {isManager(user) && <ConsoleLink />}
       {hasStaffAccess(user) && <FrontDeskSection />}
       <PersonalSection user={user} />
@@ -116,6 +122,6 @@ export function MoreScreen({ navigation }) {
         tone="danger"
         onPress={() => navigation.navigate('DeleteAccount')}
       />
-    </MenuLayout>
+    </BandScreen>
   );
 }

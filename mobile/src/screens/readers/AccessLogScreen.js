@@ -17,7 +17,7 @@ const RESULT_OPTIONS = [
 ];
 
 const EMPTY_TEXTS_BY_RESULT = {
-  all: { title: 'No entries yet', hint: 'Key cards shown at a door or the desk appear here.' },
+  all: { title: 'No entries yet', hint: 'Each use of a key card appears here.' },
   refused: { title: 'No one was refused', hint: 'Cards that do not open a door appear here.' },
 };
 

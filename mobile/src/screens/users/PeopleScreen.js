@@ -18,10 +18,10 @@ const QUERIES_BY_FILTER = {
 };
 
 const EMPTY_TEXTS_BY_FILTER = {
-  residents: { title: 'No residents yet', hint: 'They sign up in the app, and you approve them.' },
+  residents: { title: 'No residents yet', hint: 'They sign up, and you approve them.' },
   team: { title: 'No team yet', hint: 'Invite the people who work in the building.' },
   pending: { title: 'No one is waiting', hint: 'Residents appear here when they sign up.' },
-  suspended: { title: 'No one is suspended', hint: 'Suspended and moved-out people appear here.' },
+  suspended: { title: 'No one is suspended', hint: 'People you suspend or move out go here.' },
 };
 
 function renderUser(user) {

@@ -17,9 +17,9 @@ import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
 const POLLING_INTERVAL_MS = 20_000;
 
 const EMPTY_TEXTS_BY_STATUS = {
-  expected: { title: 'No one is expected', hint: 'Passes for today appear as residents add them.' },
+  expected: { title: 'No one is expected', hint: 'Passes appear as residents add them.' },
   checked_in: { title: 'No check-ins yet', hint: 'Visitors you check in today are listed here.' },
-  all: { title: 'No visitors today', hint: 'Passes for today appear as residents add them.' },
+  all: { title: 'No visitors today', hint: 'Passes appear as residents add them.' },
 };
 
 function renderVisitor(visitor) {

@@ -1,5 +1,6 @@
 import { App } from '@fanlight/mobile/src/app/App';
 import { rootNavigation } from '@fanlight/mobile/src/navigation/rootNavigation';
+import { isDesktopWindow, PhoneFrame } from './PhoneFrame';
 import { browserPushGateway } from './standIns/browserPushGateway';
 import { DateTimePicker } from './standIns/DateTimePicker';
 import { files } from './standIns/files';
@@ -31,6 +32,8 @@ globalThis.rootNavigation = rootNavigation;
 // A multiline TextInput grows with its text on a phone. A textarea has to be told to.
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
 
-export function DevelopmentApp() {
+function PreviewApp() {
   return <App apiUrl={apiUrl} deviceAdapters={deviceAdapters} />;
 }
+
+export const DevelopmentApp = isDesktopWindow() ? PhoneFrame : PreviewApp;

@@ -8,9 +8,14 @@ function isSqlInteger(value) {
   return Number.isInteger(value) && Math.abs(value) <= MAX_INTEGER;
 }
 
+/** Only the format that `encodeCursor` writes. PostgreSQL refuses some offsets and fractions that ISO 8601 parsers accept. */
+function isUtcInstant(value) {
+  return isInstantString(value) && new Date(value).toJSON() === value;
+}
+
 // Key types. `initialValue` sorts before every row, so the first page runs the same SQL as later pages.
-export const TIME_ASCENDING = { initialValue: '-infinity', isValid: isInstantString };
-export const TIME_DESCENDING = { initialValue: 'infinity', isValid: isInstantString };
+export const TIME_ASCENDING = { initialValue: '-infinity', isValid: isUtcInstant };
+export const TIME_DESCENDING = { initialValue: 'infinity', isValid: isUtcInstant };
 export const INTEGER_ASCENDING = { initialValue: -MAX_INTEGER, isValid: isSqlInteger };
 export const INTEGER_DESCENDING = { initialValue: MAX_INTEGER, isValid: isSqlInteger };
 export const TEXT_ASCENDING = { initialValue: '', isValid: isStorableText };

@@ -12,6 +12,9 @@ const INSTANT_PATTERN = /^2\d{3}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d+)?)?(Z|[+-]
 const CALENDAR_DATE_PATTERN = /^2\d{3}-\d{2}-\d{2}$/;
 // PostgreSQL can store neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
+// The time to normalize a run of combining marks is quadratic in its length. Stream-safe text (UAX #15) has at most 30.
+// NFKC maps U+FF9E and U+FF9F to marks.
+const LONG_MARK_RUN_PATTERN = /[\p{Mark}\uFF9E\uFF9F]{31}/u;
 // A grapheme can hold any number of combining marks. This bounds the stored size and admits a family emoji.
 const MAX_CODE_UNITS_PER_CHARACTER = 11;
 const BOOLEANS_BY_TEXT = new Map([
@@ -34,7 +37,7 @@ export function isInstantString(value) {
 }
 
 export function isStorableText(value) {
-  return isString(value) && !UNSTORABLE_CHARACTER_PATTERN.test(value);
+  return isString(value) && !UNSTORABLE_CHARACTER_PATTERN.test(value) && !LONG_MARK_RUN_PATTERN.test(value);
 }
 
 /** Counts graphemes, so an emoji or an accented letter is one character. */
@@ -49,9 +52,9 @@ function isWithinMaxLength(text, maxLength) {
   return text.length <= maxLength * MAX_CODE_UNITS_PER_CHARACTER && countCharacters(text) <= maxLength;
 }
 
-/** Trims a string and maps a blank one to null. Other types pass through to the type check. */
+/** Trims storable text and maps a blank to null. Other values pass through to the type check. */
 function trimToNull(value) {
-  return isString(value) ? value.normalize('NFC').trim() || null : value;
+  return isStorableText(value) ? value.normalize('NFC').trim() || null : value;
 }
 
 /** Text that is trimmed, and null when blank. Chain `.required(message)` to refuse a blank. */
@@ -131,13 +134,21 @@ export function buildIdField() {
     .typeError('Choose one from the list.');
 }
 
+export function buildListField(itemField, { maxCount, message, maxCountMessage = message }) {
+  return (
+    array(itemField)
+      // yup validates and reports every item, even of a list that is too long. One extra item is enough to fail.
+      .transform((value) => (Array.isArray(value) ? value.slice(0, maxCount + 1) : value))
+      .nonNullable(message)
+      .typeError(message)
+      .max(maxCount, maxCountMessage)
+  );
+}
+
 /** A list of distinct ids that defaults to empty. */
 export function buildIdListField({ maxCount, maxCountMessage }) {
   const message = 'Choose from the list.';
-  return array(buildIdField().required(message))
-    .nonNullable(message)
-    .typeError(message)
-    .max(maxCount, maxCountMessage)
+  return buildListField(buildIdField().required(message), { maxCount, message, maxCountMessage })
     .test('distinct', 'Choose each one only once.', (ids = []) => new Set(ids).size === ids.length)
     .default(() => []);
 }

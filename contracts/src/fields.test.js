@@ -4,6 +4,7 @@ import {
   buildIdListField,
   buildInstantField,
   buildIntegerField,
+  buildListField,
   buildTextField,
 } from './fields.js';
 
@@ -23,14 +24,37 @@ describe('buildTextField', () => {
   });
 
   it.each([
+    [30, true],
+    [31, false],
+  ])('given %i consecutive combining marks, reports valid as %s', (markCount, isValid) => {
+    expect(field.isValidSync(`a${'\u0316'.repeat(markCount)}`)).toBe(isValid);
+  });
+
+  it('does not normalize a rejected run of combining marks', () => {
+    const text = `a${'\u0301\u0316'.repeat(100)}`;
+
+    expect(field.cast(text, { assert: false })).toBe(text);
+  });
+
+  it.each([
     ['text over maxLength', 'abcd'],
-    ['an unbounded run of combining marks', `a${'\u0316'.repeat(100)}`],
+    ['an unbounded emoji sequence', `👩${'\u200d👩'.repeat(100)}`],
     ['a NUL character', 'a\0'],
     ['an unpaired surrogate', '\uD800'],
     ['a number', 12],
     ['an object with a toString property', { toString: 1 }],
   ])('rejects %s', (_description, value) => {
     expect(field.isValidSync(value)).toBe(false);
+  });
+});
+
+describe('buildListField', () => {
+  it('reports no item past the first one over maxCount', () => {
+    const field = buildListField(buildInstantField(), { maxCount: 2, message: 'Too many.' });
+
+    const validateList = () => field.validateSync(Array(1000).fill(0), { abortEarly: false });
+
+    expect(validateList).toThrow('4 errors occurred');
   });
 });
 

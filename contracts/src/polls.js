@@ -1,5 +1,5 @@
-import { array, object } from 'yup';
-import { buildIdField, buildInstantField, buildTextField, isString } from './fields.js';
+import { object } from 'yup';
+import { buildIdField, buildInstantField, buildListField, buildTextField, isString } from './fields.js';
 
 export const MIN_POLL_OPTION_COUNT = 2;
 export const MAX_POLL_OPTION_COUNT = 6;
@@ -12,13 +12,13 @@ function areOptionsDistinct(options) {
   return new Set(texts).size === texts.length;
 }
 
+const optionField = buildTextField({ maxLength: MAX_OPTION_LENGTH }).required('Fill in this option.');
+
 export const pollSchema = object({
   question: buildTextField({ maxLength: MAX_QUESTION_LENGTH }).required('Enter a question.'),
-  options: array(buildTextField({ maxLength: MAX_OPTION_LENGTH }).required('Fill in this option.'))
-    .typeError(OPTION_COUNT_MESSAGE)
+  options: buildListField(optionField, { maxCount: MAX_POLL_OPTION_COUNT, message: OPTION_COUNT_MESSAGE })
     .required(OPTION_COUNT_MESSAGE)
     .min(MIN_POLL_OPTION_COUNT, OPTION_COUNT_MESSAGE)
-    .max(MAX_POLL_OPTION_COUNT, OPTION_COUNT_MESSAGE)
     .test({
       name: 'distinct',
       message: 'Make each option different.',

@@ -1,3 +1,4 @@
+import { isStorableText } from '@fanlight/contracts/fields';
 import { MAX_UNIT_BATCH_SIZE, unitSchema } from '@fanlight/contracts/units';
 import Papa from 'papaparse';
 import { ValidationError } from '../../errors.js';
@@ -130,8 +131,8 @@ function parseRows({ columns, dataRows }) {
  */
 export function parseUnitCsv(buffer) {
   const text = decodeUtf8(buffer);
-  // NUL is valid UTF-8, but occurs in no text file.
-  if (text.includes('\0')) {
+  // NUL and long runs of combining marks are valid UTF-8, but occur in no text file.
+  if (!isStorableText(text)) {
     rejectFile(NOT_UTF8_MESSAGE);
   }
   if (text.trim() === '') {

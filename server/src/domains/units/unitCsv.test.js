@@ -67,6 +67,7 @@ describe('parseUnitCsv', () => {
   it.each([
     ['Latin-1 text', Buffer.from('unit,floor\nCafé,1', 'latin1')],
     ['UTF-16 text', Buffer.from('\ufeffunit,floor\n1A,1', 'utf16le')],
+    ['a long run of combining marks', Buffer.from(`unit,floor\n1A,1${'\u0316'.repeat(100)}`)],
     ['a ZIP archive', Buffer.from('PK\x03\x04\x14\0\0\0')],
   ])('explains how to save the file when given %s', (_description, buffer) => {
     expect(() => parseUnitCsv(buffer)).toThrow('pick “CSV UTF-8”');

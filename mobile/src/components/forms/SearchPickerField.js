@@ -1,7 +1,8 @@
 import { useCallback, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../styles/tokens';
+import { colors, spacing } from '../../styles/tokens';
+import { IconButton } from '../IconButton';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../sheets/Sheet';
 import { FieldFrame } from './FieldFrame';
@@ -22,6 +23,7 @@ function SearchableOptions({ searchPlaceholder, OptionList, onSelect }) {
 /**
  * A field whose value is chosen from a searchable list in a sheet.
  * `OptionList` receives `search` and calls `onSelect({ value, text })`. `initialText` describes a default value.
+ * With `isOptional`, a button clears the value to null.
  */
 export function SearchPickerField({
   form,
@@ -31,6 +33,7 @@ export function SearchPickerField({
   placeholder,
   hint,
   initialText,
+  isOptional = false,
   ...optionsProps
 }) {
   const {
@@ -50,15 +53,27 @@ export function SearchPickerField({
   );
 
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error}>
-      <PickerButton
-        label={label}
-        icon={icon}
-        text={value ? text : undefined}
-        placeholder={placeholder}
-        isInvalid={fieldState.invalid}
-        onPress={() => setIsOpen(true)}
-      />
+    <FieldFrame label={label} isOptional={isOptional} hint={hint} error={fieldState.error}>
+      <View style={styles.row}>
+        <PickerButton
+          label={label}
+          icon={icon}
+          text={value ? text : undefined}
+          placeholder={placeholder}
+          isInvalid={fieldState.invalid}
+          onPress={() => setIsOpen(true)}
+          style={styles.picker}
+        />
+        {isOptional && Boolean(value) && (
+          <IconButton
+            icon="close"
+            label={`Clear ${label.toLowerCase()}`}
+            iconSize={20}
+            fill={colors.neutralFill}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
       <Sheet isTall title={placeholder} isVisible={isOpen} onClose={() => setIsOpen(false)}>
         <SearchableOptions onSelect={selectOption} {...optionsProps} />
       </Sheet>
@@ -67,5 +82,7 @@ export function SearchPickerField({
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  picker: { flex: 1 },
   search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

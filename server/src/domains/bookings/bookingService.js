@@ -6,7 +6,7 @@ import { NotFoundError } from '../../errors.js';
 import { lockAmenity } from '../amenities/amenityService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
-import { signPhotoUrl } from '../uploads/photoUrls.js';
+import { signPhotoUrl, signThumbnailUrl } from '../uploads/photoUrls.js';
 import { getBookableSlot } from './availabilityService.js';
 import * as bookingQueries from './bookingQueries.js';
 
@@ -15,6 +15,7 @@ export function serializeBooking(context, booking) {
     ...booking,
     user: serializeUserSummary(context, booking.user),
     amenityImageUrl: signPhotoUrl(context, booking.amenityImageId),
+    amenityThumbnailUrl: signThumbnailUrl(context, booking.amenityImageId),
   };
 }
 

@@ -6,6 +6,7 @@ const HOURS_BETWEEN_RSVPS = 3;
 const EVENTS = [
   {
     title: 'Welcome breakfast',
+    scene: 'kitchen',
     place: 'Lobby',
     description: 'Coffee and pastries to meet the neighbors who moved in this season.',
     schedule: { publishedDay: -30, day: -20, startTime: '08:30', endTime: '10:00' },
@@ -13,6 +14,7 @@ const EVENTS = [
   },
   {
     title: 'Board game night',
+    scene: 'lounge',
     place: 'Lounge',
     capacity: 12,
     schedule: { publishedDay: -16, day: -6, startTime: '19:00', endTime: '22:00' },
@@ -20,6 +22,7 @@ const EVENTS = [
   },
   {
     title: 'Neighbors’ social',
+    scene: 'party',
     place: 'Lounge',
     description:
       'Drinks, small plates and a playlist by the fourteenth floor. Bring a dish if you like, or just bring yourself. Children are welcome.',
@@ -29,6 +32,7 @@ const EVENTS = [
   },
   {
     title: 'Pasta workshop',
+    scene: 'kitchen',
     place: 'Kitchen',
     description: 'Elena from 9D shows how her grandmother made tagliatelle. Aprons and flour are on us.',
     capacity: 6,
@@ -37,6 +41,7 @@ const EVENTS = [
   },
   {
     title: 'Residents’ meeting',
+    scene: 'meeting',
     place: 'Lobby',
     description: 'This year’s budget, the elevator works and your questions for management.',
     schedule: { publishedDay: -5, day: 12, startTime: '18:30', endTime: '19:30' },
@@ -44,6 +49,7 @@ const EVENTS = [
   },
   {
     title: 'Morning yoga',
+    scene: 'gym',
     place: 'Gym',
     description: 'A gentle hour for every level. Mats are provided.',
     capacity: 6,

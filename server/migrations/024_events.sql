@@ -3,6 +3,8 @@ CREATE TABLE events (
   title text NOT NULL,
   place text NOT NULL,
   description text,
+  -- The built-in illustration.
+  scene text NOT NULL DEFAULT 'lounge',
   starts_at timestamptz(3) NOT NULL,
   ends_at timestamptz(3) NOT NULL,
   -- NULL means no limit.

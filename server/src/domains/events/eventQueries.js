@@ -4,8 +4,8 @@ import { executeStatement, queryRow } from '../../db/query.js';
 
 // $1 is the viewer's id, and $2 is true for a manager. Any other viewer gets only their own id in rsvp_ids.
 const SELECT_EVENTS = `
-  SELECT id, title, place, description, starts_at AS start, ends_at AS "end", capacity, rsvp_count, revision,
-         cancelled_at,
+  SELECT id, title, place, description, scene, starts_at AS start, ends_at AS "end", capacity, rsvp_count,
+         revision, cancelled_at,
          CASE
            WHEN $2 THEN ARRAY(SELECT user_id FROM event_rsvps WHERE event_id = events.id)
            ELSE ARRAY(SELECT user_id FROM event_rsvps WHERE event_id = events.id AND user_id = $1)
@@ -48,26 +48,26 @@ export function listPastEvents(database, { viewer, now, page }) {
   );
 }
 
-export function insertEvent(database, { title, place, description, start, end, capacity, now }) {
+export function insertEvent(database, { title, place, description, scene, start, end, capacity, now }) {
   return queryRow(
     database,
-    `INSERT INTO events (title, place, description, starts_at, ends_at, capacity, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+    `INSERT INTO events (title, place, description, scene, starts_at, ends_at, capacity, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
      RETURNING id`,
-    [title, place, description, start, end, capacity, now],
+    [title, place, description, scene, start, end, capacity, now],
   );
 }
 
 /** Returns the event's attendance: `{ eventId, rsvpCount, capacity, revision }`. */
-export function updateEventDetails(database, { id, title, place, description, start, end, capacity }) {
+export function updateEventDetails(database, { id, title, place, description, scene, start, end, capacity }) {
   return queryRow(
     database,
     `UPDATE events
-     SET title = $2, place = $3, description = $4, starts_at = $5, ends_at = $6, capacity = $7,
+     SET title = $2, place = $3, description = $4, scene = $5, starts_at = $6, ends_at = $7, capacity = $8,
          revision = revision + 1
      WHERE id = $1
      RETURNING ${ATTENDANCE_COLUMNS}`,
-    [id, title, place, description, start, end, capacity],
+    [id, title, place, description, scene, start, end, capacity],
   );
 }
 

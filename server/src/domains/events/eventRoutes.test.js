@@ -34,6 +34,32 @@ describe('event permissions', () => {
   });
 });
 
+describe('the scene of an event', () => {
+  it('defaults to lounge', async () => {
+    const event = await createEvent(manager);
+
+    expect(event.scene).toBe('lounge');
+  });
+
+  it.each([
+    [{ scene: 'gym' }, 'gym'],
+    [{ title: 'Spring social' }, 'party'],
+  ])('after PATCH %j of a party is %s', async (changes, expectedScene) => {
+    const event = await createEvent(manager, { scene: 'party' });
+
+    await manager.client.patch(`/events/${event.id}`, changes);
+
+    const response = await manager.client.get(`/events/${event.id}`);
+    expect(response.body.scene).toBe(expectedScene);
+  });
+
+  it('must be one of EVENT_SCENES', async () => {
+    const response = await manager.client.post('/events', buildEventInput({ scene: 'volcano' }));
+
+    expect(response.body.error.fields).toHaveProperty('scene');
+  });
+});
+
 describe('POST /events', () => {
   it('creates an event with no capacity by default', async () => {
     const response = await manager.client.post('/events', buildEventInput());

@@ -34,7 +34,7 @@ describe('message:send', () => {
   it.each(['message:new', 'message:state'])('emits %s to every device of every member', async (eventName) => {
     const { sender, recipient, otherRecipient, conversation } = await createGroupConversation();
     const devices = [await signInAs(sender), recipient, await signInAs(recipient), otherRecipient];
-    const sockets = await Promise.all(devices.map(connectSocket));
+    const sockets = await Promise.all(devices.map((device) => connectSocket(device)));
     const payloads = Promise.all(sockets.map((socket) => waitForEvent(socket, eventName)));
 
     const { message } = await emitMessage(sender, conversation);

@@ -1,9 +1,10 @@
 import { addHours, subHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
+import { lockTable, waitUntil } from '../../../test/faults/faultFixtures.js';
 import { connectSocket, waitForEvent } from '../../../test/socketFixtures.js';
 import { listAuditEntries, listNotifications } from '../../../test/storedRecords.js';
-import { advanceClock, NOW, setUpTestServer } from '../../../test/testServer.js';
-import { createResident, createStaff, createUnit } from '../../../test/userFixtures.js';
+import { advanceClock, getContext, getSuccessBody, NOW, setUpTestServer } from '../../../test/testServer.js';
+import { createManager, createResident, createStaff, createUnit } from '../../../test/userFixtures.js';
 import { createVisitor } from '../../../test/visitorFixtures.js';
 
 setUpTestServer();
@@ -17,6 +18,13 @@ async function createCheckedInVisitor(staff) {
   const visitor = await createVisitor(await createResident());
   await staff.client.post(`/visitors/${visitor.id}/check-in`);
   return visitor;
+}
+
+async function countBlockedQueries() {
+  const { rowCount } = await getContext().pool.query(
+    `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+  return rowCount;
 }
 
 describe('GET /visitors/desk', () => {
@@ -141,6 +149,21 @@ describe('POST /visitors/:id/undo-check-in', () => {
     const response = await staff.client.post(`/visitors/${visitor.id}/undo-check-in`);
 
     expect(response.body).toEqual(visitor);
+  });
+
+  it('cancels the pass when a suspension of the host is in progress', async () => {
+    const manager = await createManager();
+    const visitor = await createCheckedInVisitor(manager);
+    // Both transactions write an audit entry after their change, so the lock keeps both uncommitted.
+    const { waitForBlockedWrite, unlockTable } = await lockTable('audit_entries');
+    const suspension = getSuccessBody(manager.client.post(`/users/${visitor.hostId}/suspend`));
+    await waitForBlockedWrite();
+
+    const undo = getSuccessBody(manager.client.post(`/visitors/${visitor.id}/undo-check-in`));
+    await waitUntil(async () => expect(await countBlockedQueries()).toBe(2));
+    await Promise.all([unlockTable(), suspension]);
+
+    expect(await undo).toMatchObject({ status: 'cancelled' });
   });
 
   it('returns 409 after 5 minutes', async () => {

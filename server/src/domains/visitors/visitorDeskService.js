@@ -91,6 +91,7 @@ export function checkInWalkIn(context, user, input) {
 export function undoCheckIn(context, user, visitorId) {
   const now = context.clock.now();
   return runInTransaction(context.pool, async (transaction) => {
+    const activeHost = await visitorQueries.findActiveHostForShare(transaction, visitorId);
     const visitor = await lockVisitor(transaction, user, { visitorId, now });
     if (!canUndoCheckIn(visitor, now)) {
       throw new ConflictError(
@@ -100,8 +101,7 @@ export function undoCheckIn(context, user, visitorId) {
     }
 
     // A walk-in had no pass, and the pass of a host suspended since the check-in must not work again.
-    const hasActiveHost = await visitorQueries.isActiveHost(transaction, visitor.hostId);
-    const status = hasActiveHost ? 'expected' : 'cancelled';
+    const status = activeHost ? 'expected' : 'cancelled';
     await visitorQueries.updateVisitorStatus(transaction, { visitorId, status });
     await auditDeskAction(context, transaction, { user, visitor, action: 'visitor.check_in_undone' });
     await notifyHosts(context, transaction, visitor, {

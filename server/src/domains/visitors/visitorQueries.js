@@ -158,9 +158,15 @@ export function releasePassCodes(database, cutoff) {
   );
 }
 
-export async function isActiveHost(database, hostId) {
-  const host = await queryRow(database, `SELECT id FROM users WHERE id = $1 AND status = 'active'`, [hostId]);
-  return host !== null;
+/** Waits for a suspension in progress, and holds off a later one until the transaction ends. */
+export function findActiveHostForShare(transaction, visitorId) {
+  return queryRow(
+    transaction,
+    `SELECT id FROM users
+     WHERE id = (SELECT host_id FROM visitors WHERE id = $1) AND status = 'active'
+     FOR SHARE`,
+    [visitorId],
+  );
 }
 
 export function clearVisitorNotes(database, hostId) {

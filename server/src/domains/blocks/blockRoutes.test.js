@@ -8,9 +8,12 @@ import {
   listConversations,
   listMessageTexts,
 } from '../../../test/conversationFixtures.js';
+import { createComment, createPost } from '../../../test/postFixtures.js';
 import { connectSocket, flushSocketEvents, recordEvents } from '../../../test/socketFixtures.js';
+import { listNotifications } from '../../../test/storedRecords.js';
 import { getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
-import { createResident } from '../../../test/userFixtures.js';
+import { createUpdate } from '../../../test/updateFixtures.js';
+import { createManager, createResident } from '../../../test/userFixtures.js';
 
 setUpTestServer();
 
@@ -133,4 +136,36 @@ describe('a block in groups', () => {
       expect(payloads).toEqual([]);
     },
   );
+});
+
+describe('a block in the inbox', () => {
+  it('removes an earlier comment', async () => {
+    const [author, commenter] = [await createResident(), await createResident()];
+    await createComment(commenter, await createPost(author));
+
+    await createBlock(author, commenter);
+
+    expect(await listNotifications(author)).toEqual([]);
+  });
+
+  it('removes an earlier group message for the blocker only', async () => {
+    const { sender, recipient, otherRecipient, conversation } = await createGroupConversation();
+    await emitMessage(sender, conversation, { text: 'Hello' });
+
+    await createBlock(recipient, sender);
+
+    expect(await listNotifications(recipient)).toEqual([]);
+    expect(await listNotifications(otherRecipient)).toContainEqual(
+      expect.objectContaining({ body: 'Hello' }),
+    );
+  });
+
+  it('keeps the update of a blocked manager', async () => {
+    const [resident, manager] = [await createResident(), await createManager()];
+    const update = await createUpdate(manager);
+
+    await createBlock(resident, manager);
+
+    expect(await listNotifications(resident)).toMatchObject([{ targetId: update.id }]);
+  });
 });

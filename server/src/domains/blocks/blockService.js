@@ -2,8 +2,12 @@ import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { NotFoundError, ValidationError } from '../../errors.js';
 import { recountUnreadGroupMessages } from '../conversations/groupService.js';
+import { deleteUserActorNotifications } from '../notifications/notificationService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import * as blockQueries from './blockQueries.js';
+
+// Notifications about these quote a comment or a message. Updates and requests are unaffected by a block.
+const BLOCKED_TARGET_TYPES = ['post', 'conversation'];
 
 export async function listBlocks(context, user, page) {
   const blockPage = await blockQueries.listBlocks(context.pool, { blockerId: user.id, page });
@@ -24,6 +28,11 @@ export function createBlock({ pool, clock }, user, blockedId) {
       throw new NotFoundError('This person is no longer available.');
     }
     await recountUnreadGroupMessages(transaction, user.id);
+    await deleteUserActorNotifications(transaction, {
+      userId: user.id,
+      actorId: blockedId,
+      targetTypes: BLOCKED_TARGET_TYPES,
+    });
     return block;
   });
 }

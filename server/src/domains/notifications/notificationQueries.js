@@ -52,6 +52,24 @@ export function deleteTargetNotifications(database, targetId) {
   return executeStatement(database, 'DELETE FROM notifications WHERE target_id = $1', [targetId]);
 }
 
+export function deleteMatchingNotifications(database, { targetId, actorId, body }) {
+  return executeStatement(
+    database,
+    'DELETE FROM notifications WHERE target_id = $1 AND actor_id = $2 AND body = $3',
+    [targetId, actorId, body],
+  );
+}
+
+export function deleteUserActorNotifications(database, { userId, actorId, targetTypes }) {
+  return executeStatement(
+    database,
+    `DELETE FROM notification_recipients
+     WHERE user_id = $1
+       AND notification_id IN (SELECT id FROM notifications WHERE actor_id = $2 AND target_type = ANY($3))`,
+    [userId, actorId, targetTypes],
+  );
+}
+
 /** Removes the user as a recipient, and deletes the notifications that had no other recipient. */
 export function deleteUserTargetNotifications(database, { targetId, userId }) {
   return executeStatement(

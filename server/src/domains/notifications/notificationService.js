@@ -78,6 +78,20 @@ export function deleteTargetNotifications(transaction, targetId) {
   return notificationQueries.deleteTargetNotifications(transaction, targetId);
 }
 
+/** Deletes the notifications about a record that quote one text of one actor. */
+export function deleteMatchingNotifications(transaction, { targetId, actorId, body }) {
+  return notificationQueries.deleteMatchingNotifications(transaction, {
+    targetId,
+    actorId,
+    body: truncateBody(body),
+  });
+}
+
+/** Takes the notifications that one actor caused about `targetTypes` out of one user's inbox. */
+export function deleteUserActorNotifications(transaction, { userId, actorId, targetTypes }) {
+  return notificationQueries.deleteUserActorNotifications(transaction, { userId, actorId, targetTypes });
+}
+
 /** Takes the notifications about one record out of one user's inbox. */
 export function deleteUserTargetNotifications(transaction, { userId, targetId }) {
   return notificationQueries.deleteUserTargetNotifications(transaction, { userId, targetId });

@@ -19,7 +19,7 @@ export function listVisibleComments(database, { viewerId, postId, page }) {
 }
 
 export function findCommentById(database, commentId) {
-  return queryRow(database, 'SELECT post_id, author_id FROM post_comments WHERE id = $1', [commentId]);
+  return queryRow(database, 'SELECT post_id, author_id, text FROM post_comments WHERE id = $1', [commentId]);
 }
 
 export function insertComment(database, { postId, authorId, text, now }) {

@@ -4,7 +4,7 @@ import { runInTransaction } from '../../db/transaction.js';
 import { ForbiddenError, NotFoundError } from '../../errors.js';
 import { recordAuditEntry } from '../audit/auditService.js';
 import { hasBlock } from '../blocks/blockService.js';
-import { notifyUsers } from '../notifications/notificationService.js';
+import { deleteMatchingNotifications, notifyUsers } from '../notifications/notificationService.js';
 import { serializeUserSummary } from '../profiles/userSummary.js';
 import { lockActiveUser } from '../sessions/sessionService.js';
 import * as postCommentQueries from './postCommentQueries.js';
@@ -71,6 +71,11 @@ export function deleteComment(context, user, commentId) {
       throw new ForbiddenError();
     }
     const deletedCount = await postCommentQueries.deleteComment(transaction, commentId);
+    await deleteMatchingNotifications(transaction, {
+      targetId: comment.postId,
+      actorId: comment.authorId,
+      body: comment.text,
+    });
     if (deletedCount > 0 && !isAuthor) {
       await recordAuditEntry(context, transaction, {
         actorId: user.id,

@@ -142,6 +142,15 @@ describe('DELETE /comments/:id', () => {
     expect((await commenter.client.get(`/posts/${post.id}`)).body.commentCount).toBe(0);
   });
 
+  it('deletes the notification of that comment only', async () => {
+    const { author, commenter, post } = await createCommentedPost();
+    const longComment = await createComment(commenter, post, 'Buy my bike! '.repeat(20));
+
+    await commenter.client.delete(`/comments/${longComment.id}`);
+
+    expect(await listNotifications(author)).toMatchObject([{ body: 'Thank you!' }]);
+  });
+
   it('returns 403 for another resident', async () => {
     const { author, comment } = await createCommentedPost();
 

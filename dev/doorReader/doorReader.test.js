@@ -1,20 +1,13 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { buildPayload, createCredential, createReader } from '@fanlight/server/test/keyCardFixtures.js';
+import { buildPayload, createReaderAndCard } from '@fanlight/server/test/keyCardFixtures.js';
 import { advanceClock, getContext, getServerUrl, setUpTestServer } from '@fanlight/server/test/testServer.js';
-import { createManager, createResident } from '@fanlight/server/test/userFixtures.js';
 import { addMinutes } from 'date-fns';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { seedPeople } from '../seed/seedPeople.js';
 import { createSyncedVerifier } from './verifiers.js';
 
 setUpTestServer();
-
-async function createReaderAndCard() {
-  const manager = await createManager();
-  const credential = await createCredential(await createResident());
-  return { manager, credential, reader: await createReader({ manager }) };
-}
 
 describe('synced verifier', () => {
   async function createSyncedReader(clock = getContext().clock) {

@@ -7,9 +7,9 @@ import { createStandInPaymentGateway } from './standInPaymentGateway.js';
 setUpTestServer({ paymentGateway: createStandInPaymentGateway() });
 
 it.each([
-  [1013, 402],
-  [1300, 200],
-])('answers a payment of %i cents with %i', async (feeCents, expectedStatus) => {
+  [402, 1013],
+  [200, 1300],
+])('returns %i for a payment of %i cents', async (expectedStatus, feeCents) => {
   const resident = await createResident();
   const booking = await createAmenityBooking(resident, await createAmenity({ feeCents }));
 

@@ -1,5 +1,5 @@
 import { createApiClient, getSuccessBody } from './testServer.js';
-import { createResident, PASSWORD } from './userFixtures.js';
+import { createManager, createResident, PASSWORD } from './userFixtures.js';
 
 export const NEW_PASSWORD = 'another long password';
 
@@ -10,6 +10,10 @@ export function postSignUp(overrides) {
 
 export function postLogin(email, password) {
   return createApiClient().post('/auth/login', { email, password });
+}
+
+export function postRefresh(refreshToken) {
+  return createApiClient().post('/auth/refresh', { refreshToken });
 }
 
 export function postPasswordReset(email, code) {
@@ -26,4 +30,9 @@ export async function createApprovedResident(manager) {
   const resident = await createResident({ status: 'pending' });
   await getSuccessBody(manager.client.post(`/users/${resident.id}/approve`));
   return resident;
+}
+
+export async function suspendUser(user) {
+  const manager = await createManager();
+  await getSuccessBody(manager.client.post(`/users/${user.id}/suspend`));
 }

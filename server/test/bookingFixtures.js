@@ -36,12 +36,12 @@ export async function updateAmenity(amenity, changes) {
   return getSuccessBody(manager.client.patch(`/amenities/${amenity.id}`, changes));
 }
 
-export function requestBooking(user, amenity, start = SLOT_START) {
+export function postBooking(user, amenity, start = SLOT_START) {
   return user.client.post('/bookings', { amenityId: amenity.id, start });
 }
 
 export function createAmenityBooking(user, amenity, start) {
-  return getSuccessBody(requestBooking(user, amenity, start));
+  return getSuccessBody(postBooking(user, amenity, start));
 }
 
 export async function createPaidBooking(user, amenity, start) {
@@ -49,7 +49,7 @@ export async function createPaidBooking(user, amenity, start) {
   return getSuccessBody(user.client.post(`/bookings/${booking.id}/pay`));
 }
 
-export function reloadBooking(user, booking) {
+export function fetchBooking(user, booking) {
   return getSuccessBody(user.client.get(`/bookings/${booking.id}`));
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { queryRow } from '../src/db/query.js';
+import { createListing } from './listingFixtures.js';
 import { connectSocket } from './socketFixtures.js';
-import { getContext, getSuccessBody, NOW } from './testServer.js';
+import { getSuccessBody } from './testServer.js';
 import { createResident } from './userFixtures.js';
 
 export function startConversation(user, input) {
@@ -28,13 +28,7 @@ export async function createGroupConversation() {
 export async function createListingConversation() {
   const buyer = await createResident();
   const seller = await createResident();
-  const listing = await queryRow(
-    getContext().pool,
-    `INSERT INTO listings (seller_id, title, price_cents, condition, created_at)
-     VALUES ($1, 'Velvet armchair', 12000, 'used', $2)
-     RETURNING id`,
-    [seller.id, NOW],
-  );
+  const listing = await createListing(seller, { title: 'Velvet armchair' });
   return { buyer, seller, listing, conversation: await startConversation(buyer, { listingId: listing.id }) };
 }
 

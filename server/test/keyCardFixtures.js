@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { issueKeyCard } from '../src/domains/keycards/keyCardService.js';
 import { createApiClient, getContext, getSuccessBody } from './testServer.js';
-import { createManager } from './userFixtures.js';
+import { createManager, createResident } from './userFixtures.js';
 
 /** Issues a card to `user`, and returns the body of `GET /keycard`. */
 export async function createCredential(user) {
@@ -22,6 +22,13 @@ export async function createReader({ manager, name = 'Front door' } = {}) {
   const { client } = manager ?? (await createManager());
   const reader = await getSuccessBody(client.post('/readers', { name }));
   return { ...reader, client: createApiClient(reader.token) };
+}
+
+export async function createReaderAndCard() {
+  const manager = await createManager();
+  const resident = await createResident();
+  const credential = await createCredential(resident);
+  return { manager, resident, credential, reader: await createReader({ manager }) };
 }
 
 export function verifyPayload(reader, payload) {

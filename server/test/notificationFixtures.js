@@ -1,6 +1,6 @@
 import { runInTransaction } from '../src/db/transaction.js';
 import { notifyUsers } from '../src/domains/notifications/notificationService.js';
-import { getContext } from './testServer.js';
+import { getContext, getSuccessBody } from './testServer.js';
 
 export function buildNotificationContent(overrides = {}) {
   return { category: 'packages', title: 'A package has arrived', body: 'It is at the desk.', ...overrides };
@@ -14,8 +14,5 @@ export function sendNotification(user, overrides) {
 }
 
 export function muteCategory(user, category) {
-  return getContext().pool.query('UPDATE users SET muted_categories = $2 WHERE id = $1', [
-    user.id,
-    [category],
-  ]);
+  return getSuccessBody(user.client.patch('/me', { mutedCategories: [category] }));
 }

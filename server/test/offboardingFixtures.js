@@ -1,19 +1,13 @@
-import { addHours } from 'date-fns';
 import { onTestFinished } from 'vitest';
 import { createAmenity, createPaidBooking } from './bookingFixtures.js';
+import { createEvent, createRsvp } from './eventFixtures.js';
 import { createCredential } from './keyCardFixtures.js';
 import { createListing } from './listingFixtures.js';
+import { createPackage } from './packageFixtures.js';
 import { createRequest } from './requestFixtures.js';
-import { getContext, getSuccessBody, NOW } from './testServer.js';
+import { getContext } from './testServer.js';
 import { createManager, createResident, createUnit } from './userFixtures.js';
 import { createVisitor } from './visitorFixtures.js';
-
-async function createAttendedEvent(manager, resident) {
-  const input = { title: 'Winter social', place: 'Lounge', start: addHours(NOW, 24), end: addHours(NOW, 26) };
-  const event = await getSuccessBody(manager.client.post('/events', input));
-  await getSuccessBody(resident.client.put(`/events/${event.id}/rsvp`));
-  return event;
-}
 
 /** Creates a resident with one record of each kind that a move-out changes or must keep private. */
 export async function createResidentWithRecords() {
@@ -32,10 +26,10 @@ export async function createResidentWithRecords() {
     credential: await createCredential(resident),
     visitor: await createVisitor(resident, { note: 'Call me on +1 212 555 0111' }),
     booking: await createPaidBooking(resident, await createAmenity({ feeCents: 4000 })),
-    event: await createAttendedEvent(manager, resident),
+    event: await createRsvp(resident, await createEvent(manager)),
     listing: await createListing(resident),
     request: await createRequest(resident),
-    parcel: await getSuccessBody(manager.client.post('/packages', { unitId: unit.id, carrier: 'UPS' })),
+    parcel: await createPackage(manager, resident),
   };
 }
 

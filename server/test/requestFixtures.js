@@ -36,8 +36,9 @@ export async function createRequest(resident, { status = 'submitted', ...overrid
 }
 
 /** Returns a request, its resident and a staff member who has not worked on it. */
-export async function setUpRequest(overrides) {
-  const [resident, staff] = await Promise.all([createResident(), createStaff()]);
+export async function createRequestWithUsers(overrides) {
+  const resident = await createResident();
+  const staff = await createStaff();
   return { resident, staff, request: await createRequest(resident, overrides) };
 }
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { addMilliseconds, milliseconds } from 'date-fns';
 import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
-import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject, vi } from 'vitest';
 import { readConfig } from '../src/config.js';
 import { createServer } from '../src/createServer.js';
 import { createPool } from '../src/db/pool.js';
@@ -88,12 +88,20 @@ export function setUpTestServer(overrides = {}) {
   });
 }
 
+/** Resolves once `statement` returns a row. */
+export function waitForRow(statement) {
+  const countRows = async () => (await getContext().pool.query(statement)).rowCount;
+  return vi.waitUntil(countRows, { interval: 10, timeout: 20_000 });
+}
+
 /** Runs every queued job once, including those that wait for a retry. */
 export async function runQueuedJobs() {
   await getContext().pool.query(
     'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now())',
   );
   await runOnce(buildWorkerOptions(getContext()));
+  // The worker records an outcome after `runOnce` resolves, and a locked job cannot be rescheduled.
+  await waitForRow('SELECT 1 FROM graphile_worker.jobs HAVING count(locked_at) = 0');
 }
 
 /** `token` is a bearer token, or a function that returns one for each request. Methods return supertest requests. */

@@ -6,6 +6,7 @@ import {
   postLogin,
   postPasswordReset,
 } from '../../../test/accountFixtures.js';
+import { listSortedStatuses, runConcurrently } from '../../../test/concurrency.js';
 import { advanceClock, createApiClient, getContext, setUpTestServer } from '../../../test/testServer.js';
 import { createManager, createResident, PASSWORD, signInAs } from '../../../test/userFixtures.js';
 
@@ -21,10 +22,6 @@ function postPasswordChange(user, currentPassword = PASSWORD) {
   return user.client.post('/auth/change-password', { currentPassword, newPassword: NEW_PASSWORD });
 }
 
-function repeatRequest(count, sendRequest) {
-  return Promise.all(Array.from({ length: count }, () => sendRequest()));
-}
-
 describe('POST /auth/reset-password', () => {
   it('sets the new password', async () => {
     const { resident, code } = await createResidentWithCode();
@@ -34,10 +31,14 @@ describe('POST /auth/reset-password', () => {
     expect((await postLogin(resident.email, NEW_PASSWORD)).status).toBe(200);
   });
 
-  it('ignores case, spaces and dashes in the code', async () => {
+  it.each([
+    ['in lower case', (code) => code.toLowerCase()],
+    ['with a space for the hyphen', (code) => code.replace('-', ' ')],
+    ['with an en dash', (code) => code.replace('-', '–')],
+  ])('accepts a code typed %s', async (_description, formatCode) => {
     const { resident, code } = await createResidentWithCode();
 
-    const response = await postPasswordReset(resident.email, ` ${code.toLowerCase().replace('-', ' – ')} `);
+    const response = await postPasswordReset(resident.email, formatCode(code));
 
     expect(response.body.user.id).toBe(resident.id);
   });
@@ -63,15 +64,15 @@ describe('POST /auth/reset-password', () => {
   it('accepts one of two concurrent uses of a code', async () => {
     const { resident, code } = await createResidentWithCode();
 
-    const responses = await repeatRequest(2, () => postPasswordReset(resident.email, code));
+    const responses = await runConcurrently(2, () => postPasswordReset(resident.email, code));
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 401]);
+    expect(listSortedStatuses(responses)).toEqual([200, 401]);
   });
 
   it.each([
-    [47, 200],
-    [48, 401],
-  ])('answers a code that is %i hours old with %i', async (hours, expectedStatus) => {
+    [200, 47],
+    [401, 48],
+  ])('returns %i for a code that is %i hours old', async (expectedStatus, hours) => {
     const { resident, code } = await createResidentWithCode();
     advanceClock({ hours });
 
@@ -81,11 +82,11 @@ describe('POST /auth/reset-password', () => {
   });
 
   it.each([
-    [4, 200],
-    [5, 401],
-  ])('answers the right code after %i wrong ones with %i', async (failureCount, expectedStatus) => {
+    [200, 4],
+    [401, 5],
+  ])('returns %i for the valid code after %i failures', async (expectedStatus, failureCount) => {
     const { resident, code } = await createResidentWithCode();
-    await repeatRequest(failureCount, () => postPasswordReset(resident.email, '0000-0000'));
+    await runConcurrently(failureCount, () => postPasswordReset(resident.email, '0000-0000'));
 
     const response = await postPasswordReset(resident.email, code);
 
@@ -109,7 +110,7 @@ describe('POST /auth/reset-password', () => {
     expect(response).toMatchObject({ status: 401, body: { error: { code: 'invalid_code' } } });
   });
 
-  it('answers an unknown email as it answers a wrong code', async () => {
+  it('returns invalid_code for an unknown email', async () => {
     const response = await postPasswordReset('unknown@example.com', '0000-0000');
 
     expect(response).toMatchObject({ status: 401, body: { error: { code: 'invalid_code' } } });
@@ -181,7 +182,7 @@ describe('POST /auth/change-password', () => {
 
   it('returns 429 after 10 failures', async () => {
     const resident = await createResident();
-    await repeatRequest(10, () => postPasswordChange(resident, 'wrong password'));
+    await runConcurrently(10, () => postPasswordChange(resident, 'wrong password'));
 
     const response = await postPasswordChange(resident);
 

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { postLogin, postSignUp } from '../../../test/accountFixtures.js';
+import { listSortedStatuses } from '../../../test/concurrency.js';
 import { listNotifications } from '../../../test/storedRecords.js';
 import { createApiClient, getContext, setUpTestServer } from '../../../test/testServer.js';
 import { createManager, createResident, createUnit, PASSWORD } from '../../../test/userFixtures.js';
@@ -47,11 +48,11 @@ describe('POST /auth/signup', () => {
   });
 
   it.each([
-    [9, 422],
-    [10, 201],
-    [128, 201],
-    [129, 422],
-  ])('answers a password of %i characters with %i', async (length, expectedStatus) => {
+    [422, 9],
+    [201, 10],
+    [201, 128],
+    [422, 129],
+  ])('returns %i for a password of %i characters', async (expectedStatus, length) => {
     const response = await postSignUp({ password: 'x'.repeat(length) });
 
     expect(response.status).toBe(expectedStatus);
@@ -81,13 +82,13 @@ describe('POST /auth/signup', () => {
   it('accepts one of two concurrent sign-ups with the same email', async () => {
     const responses = await Promise.all([postSignUp(), postSignUp()]);
 
-    expect(responses.map((response) => response.status).sort()).toEqual([201, 409]);
+    expect(listSortedStatuses(responses)).toEqual([201, 409]);
   });
 
   it.each([
-    [300, 201],
-    [1000, 429],
-  ])('answers an address that has made %i sign-ups this hour with %i', async (count, expectedStatus) => {
+    [201, 300],
+    [429, 1000],
+  ])('returns %i to an address that has made %i sign-ups this hour', async (expectedStatus, count) => {
     await setSignUpCount(count);
 
     const response = await postSignUp();

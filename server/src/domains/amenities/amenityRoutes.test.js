@@ -5,7 +5,7 @@ import {
   createAmenityBooking,
   findSlot,
   getSlotStart,
-  reloadBooking,
+  fetchBooking,
   updateAmenity,
 } from '../../../test/bookingFixtures.js';
 import { setUpTestServer } from '../../../test/testServer.js';
@@ -69,7 +69,7 @@ describe('PATCH /amenities/:id', () => {
 
     await updateAmenity(amenity, { closeTime: '12:00', feeCents: 9000, cancelHours: 100 });
 
-    expect(await reloadBooking(resident, booking)).toEqual(booking);
+    expect(await fetchBooking(resident, booking)).toEqual(booking);
   });
 
   it.each(['17:00', '18:30'])(

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createBlock } from '../../../test/blockFixtures.js';
 import {
   createDirectConversation,
   createGroupConversation,
@@ -11,15 +12,11 @@ import {
 import { createComment, createPost } from '../../../test/postFixtures.js';
 import { connectSocket, flushSocketEvents, recordEvents } from '../../../test/socketFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
-import { getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
+import { setUpTestServer } from '../../../test/testServer.js';
 import { createUpdate } from '../../../test/updateFixtures.js';
 import { createManager, createResident } from '../../../test/userFixtures.js';
 
 setUpTestServer();
-
-function createBlock(blocker, blockedUser) {
-  return getSuccessBody(blocker.client.put(`/blocks/${blockedUser.id}`));
-}
 
 describe('PUT /blocks/:userId', () => {
   it('lists a person who is blocked twice once', async () => {
@@ -103,13 +100,21 @@ describe('a block in groups', () => {
     expect(response.status).toBe(409);
   });
 
-  it('hides messages from the blocker only', async () => {
-    const { sender, recipient, otherRecipient, conversation } = await createGroupConversation();
+  it('hides messages from the blocker', async () => {
+    const { sender, recipient, conversation } = await createGroupConversation();
     await createBlock(recipient, sender);
 
     await emitMessage(sender, conversation);
 
     expect(await listMessageTexts(recipient, conversation)).toEqual([]);
+  });
+
+  it('shows messages to the other members', async () => {
+    const { sender, recipient, otherRecipient, conversation } = await createGroupConversation();
+    await createBlock(recipient, sender);
+
+    await emitMessage(sender, conversation);
+
     expect(await listMessageTexts(otherRecipient, conversation)).toEqual(['Hello']);
   });
 

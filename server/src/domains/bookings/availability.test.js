@@ -8,9 +8,10 @@ import {
   findSlot,
   getSlotStart,
   listSlots,
-  requestBooking,
+  postBooking,
   SLOT_START,
 } from '../../../test/bookingFixtures.js';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { advanceClock, setClock, setUpTestServer } from '../../../test/testServer.js';
 import { createResident, createStaff } from '../../../test/userFixtures.js';
 
@@ -75,7 +76,7 @@ describe('GET /amenities/:id/slots', () => {
       const amenity = await createAmenity({ closeTime: '04:00', slotMinutes: 110, maxActivePerUser: 20 });
       const slots = await listSlots(resident, amenity, date);
 
-      const responses = await Promise.all(slots.map((slot) => requestBooking(resident, amenity, slot.start)));
+      const responses = await Promise.all(slots.map((slot) => postBooking(resident, amenity, slot.start)));
 
       expect(countCreated(responses)).toBeGreaterThan(0);
       expect(responses.map((response) => response.ok)).toEqual(slots.map((slot) => slot.available));
@@ -94,7 +95,7 @@ describe('GET /amenities/:id/slots', () => {
 
 describe('POST /bookings', () => {
   it('confirms a free booking at once', async () => {
-    const response = await requestBooking(await createResident(), await createAmenity());
+    const response = await postBooking(await createResident(), await createAmenity());
 
     expect(response).toMatchObject({ status: 201, body: { status: 'confirmed', paymentId: null } });
   });
@@ -107,13 +108,13 @@ describe('POST /bookings', () => {
   ])('refuses a start %s', async (_description, start, expectedCode) => {
     const amenity = await createAmenity({ maxAdvanceDays: 7 });
 
-    expect(await requestBooking(await createResident(), amenity, start)).toMatchObject(
+    expect(await postBooking(await createResident(), amenity, start)).toMatchObject(
       buildConflict(expectedCode),
     );
   });
 
   it('returns 404 for an unknown amenityId', async () => {
-    const response = await requestBooking(await createResident(), { id: randomUUID() });
+    const response = await postBooking(await createResident(), { id: randomUUID() });
 
     expect(response.status).toBe(404);
   });
@@ -121,7 +122,7 @@ describe('POST /bookings', () => {
   it('refuses a paid booking to a user with no unit', async () => {
     const amenity = await createAmenity({ feeCents: 4000 });
 
-    expect(await requestBooking(await createStaff(), amenity)).toMatchObject(buildConflict('unit_required'));
+    expect(await postBooking(await createStaff(), amenity)).toMatchObject(buildConflict('unit_required'));
   });
 
   it('does not count an ended booking toward maxActivePerUser', async () => {
@@ -130,7 +131,7 @@ describe('POST /bookings', () => {
     const booking = await createAmenityBooking(resident, amenity);
     setClock(new Date(booking.end));
 
-    const response = await requestBooking(resident, amenity, getSlotStart('21:00'));
+    const response = await postBooking(resident, amenity, getSlotStart('21:00'));
 
     expect(response.status).toBe(201);
   });
@@ -141,7 +142,7 @@ describe('POST /bookings', () => {
     const booking = await createAmenityBooking(resident, amenity);
     await resident.client.post(`/bookings/${booking.id}/cancel`);
 
-    const response = await requestBooking(resident, amenity);
+    const response = await postBooking(resident, amenity);
 
     expect(response.status).toBe(201);
   });
@@ -150,9 +151,9 @@ describe('POST /bookings', () => {
 describe('concurrent bookings', () => {
   it.each([1, 3])('admits %i of 30 users to a slot of that capacity', async (capacity) => {
     const amenity = await createAmenity({ capacity });
-    const residents = await Promise.all(Array.from({ length: 30 }, () => createResident()));
+    const residents = await runConcurrently(30, () => createResident());
 
-    const responses = await Promise.all(residents.map((resident) => requestBooking(resident, amenity)));
+    const responses = await Promise.all(residents.map((resident) => postBooking(resident, amenity)));
 
     const errorCodes = responses.filter((response) => !response.ok).map(({ body }) => body.error.code);
     expect(errorCodes).toEqual(Array(30 - capacity).fill('slot_full'));
@@ -163,7 +164,7 @@ describe('concurrent bookings', () => {
     const amenity = await createAmenity({ maxActivePerUser: 2 });
     const slots = await listSlots(resident, amenity);
 
-    const responses = await Promise.all(slots.map((slot) => requestBooking(resident, amenity, slot.start)));
+    const responses = await Promise.all(slots.map((slot) => postBooking(resident, amenity, slot.start)));
 
     expect(countCreated(responses)).toBe(2);
   });
@@ -172,7 +173,7 @@ describe('concurrent bookings', () => {
     const resident = await createResident();
     const amenity = await createAmenity({ capacity: 10 });
 
-    const responses = await Promise.all(Array.from({ length: 5 }, () => requestBooking(resident, amenity)));
+    const responses = await runConcurrently(5, () => postBooking(resident, amenity));
 
     expect(countCreated(responses)).toBe(1);
   });
@@ -181,13 +182,13 @@ describe('concurrent bookings', () => {
 describe.each([
   ['9:59', { minutes: 9, seconds: 59 }, 409],
   ['10:01', { minutes: 10, seconds: 1 }, 201],
-])('an unpaid hold after %s', (_label, elapsedTime, expectedStatus) => {
+])('an unpaid hold after %s', (_description, elapsedDuration, expectedStatus) => {
   it(`gives another user ${expectedStatus} for its slot`, async () => {
     const amenity = await createAmenity({ feeCents: 4000 });
     await createAmenityBooking(await createResident(), amenity);
-    advanceClock(elapsedTime);
+    advanceClock(elapsedDuration);
 
-    const response = await requestBooking(await createResident(), amenity);
+    const response = await postBooking(await createResident(), amenity);
 
     expect(response.status).toBe(expectedStatus);
   });
@@ -196,9 +197,9 @@ describe.each([
     const resident = await createResident();
     const amenity = await createAmenity({ feeCents: 4000, maxActivePerUser: 1 });
     await createAmenityBooking(resident, amenity);
-    advanceClock(elapsedTime);
+    advanceClock(elapsedDuration);
 
-    const response = await requestBooking(resident, amenity, addHours(SLOT_START, 1));
+    const response = await postBooking(resident, amenity, addHours(SLOT_START, 1));
 
     expect(response.status).toBe(expectedStatus);
   });

@@ -6,7 +6,7 @@ import {
   createAmenityBooking,
   createPaidBooking,
   getSlotStart,
-  reloadBooking,
+  fetchBooking,
 } from '../../../test/bookingFixtures.js';
 import { listAuditEntries, listNotifications } from '../../../test/storedRecords.js';
 import {
@@ -52,25 +52,24 @@ describe('access to another user’s booking', () => {
     ['staff', 'get', '', 200, createStaff],
     ['staff', 'post', '/cancel', 403, createStaff],
     ['a manager', 'post', '/pay', 403, createManager],
-  ])(
-    'answers %s on %s /bookings/:id%s with %i',
-    async (_role, method, suffix, expectedStatus, createUser) => {
-      const booking = await createAmenityBooking(
-        await createResident(),
-        await createAmenity({ feeCents: 4000 }),
-      );
-      const user = await createUser();
+  ])('for %s, %s /bookings/:id%s returns %i', async (_role, method, suffix, expectedStatus, createUser) => {
+    const booking = await createAmenityBooking(
+      await createResident(),
+      await createAmenity({ feeCents: 4000 }),
+    );
+    const user = await createUser();
 
-      const response = await user.client[method](`/bookings/${booking.id}${suffix}`);
+    const response = await user.client[method](`/bookings/${booking.id}${suffix}`);
 
-      expect(response.status).toBe(expectedStatus);
-    },
-  );
+    expect(response.status).toBe(expectedStatus);
+  });
 });
 
 describe('GET /bookings/day', () => {
   it('lists the bookings of a date in the building’s zone', async () => {
-    const [resident, staff, amenity] = await Promise.all([createResident(), createStaff(), createAmenity()]);
+    const resident = await createResident();
+    const staff = await createStaff();
+    const amenity = await createAmenity();
     const booking = await createAmenityBooking(resident, amenity, getSlotStart('21:00'));
     await createAmenityBooking(resident, amenity, getSlotStart('21:00', '2027-01-09'));
 
@@ -82,7 +81,9 @@ describe('GET /bookings/day', () => {
   });
 
   it('continues from nextCursor', async () => {
-    const [resident, staff, amenity] = await Promise.all([createResident(), createStaff(), createAmenity()]);
+    const resident = await createResident();
+    const staff = await createStaff();
+    const amenity = await createAmenity();
     await createAmenityBooking(resident, amenity);
     const laterBooking = await createAmenityBooking(resident, amenity, getSlotStart('21:00'));
     const firstPage = await staff.client.get('/bookings/day', { date: BOOKING_DATE, limit: 1 });
@@ -141,7 +142,8 @@ describe('POST /bookings/:id/cancel', () => {
 
   describe('by a manager', () => {
     async function cancelLateBooking() {
-      const [resident, manager] = await Promise.all([createResident(), createManager()]);
+      const resident = await createResident();
+      const manager = await createManager();
       const booking = await createPaidBooking(
         resident,
         await createAmenity({ feeCents: 4000 }),
@@ -199,7 +201,7 @@ describe('cancelFutureBookings', () => {
       actorId: resident.id,
     });
 
-    expect((await reloadBooking(resident, booking)).status).toBe(expectedStatus);
+    expect((await fetchBooking(resident, booking)).status).toBe(expectedStatus);
   });
 });
 

@@ -7,9 +7,10 @@ import {
   findSlot,
   getSlotStart,
   listChargeAmounts,
-  reloadBooking,
-  requestBooking,
+  fetchBooking,
+  postBooking,
 } from '../../../test/bookingFixtures.js';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { listNotifications } from '../../../test/storedRecords.js';
 import { getSuccessBody, runQueuedJobs, setUpTestServer } from '../../../test/testServer.js';
 import { createManager, createResident } from '../../../test/userFixtures.js';
@@ -19,7 +20,8 @@ setUpTestServer();
 const PERIOD = { start: getSlotStart('12:00').toISOString(), end: getSlotStart('19:00').toISOString() };
 
 async function createBookedAmenity() {
-  const [resident, manager] = await Promise.all([createResident(), createManager()]);
+  const resident = await createResident();
+  const manager = await createManager();
   const amenity = await createAmenity({ feeCents: 4000 });
   return { resident, manager, amenity, booking: await createPaidBooking(resident, amenity) };
 }
@@ -50,7 +52,7 @@ describe('POST /amenities/:id/closures', () => {
 
     await closeAmenity(manager, amenity);
 
-    expect(await reloadBooking(resident, booking)).toMatchObject({
+    expect(await fetchBooking(resident, booking)).toMatchObject({
       status: 'cancelled',
       cancelReason: 'Repairs',
     });
@@ -62,7 +64,7 @@ describe('POST /amenities/:id/closures', () => {
 
     await closeAmenity(manager, amenity);
 
-    expect(await reloadBooking(resident, booking)).toMatchObject({ status: 'confirmed' });
+    expect(await fetchBooking(resident, booking)).toMatchObject({ status: 'confirmed' });
   });
 
   it('refunds the fee', async () => {
@@ -98,10 +100,10 @@ describe('POST /amenities/:id/closures', () => {
   it('leaves no booking that was made concurrently', async () => {
     const manager = await createManager();
     const amenity = await createAmenity({ capacity: 20 });
-    const residents = await Promise.all(Array.from({ length: 12 }, () => createResident()));
+    const residents = await runConcurrently(12, () => createResident());
 
     await Promise.all([
-      ...residents.map((resident) => requestBooking(resident, amenity)),
+      ...residents.map((resident) => postBooking(resident, amenity)),
       closeAmenity(manager, amenity),
     ]);
 
@@ -114,7 +116,8 @@ describe('POST /amenities/:id/closures', () => {
     ['has already ended', { start: '2027-01-01T00:00Z', end: '2027-01-02T00:00Z' }],
     ['has no valid end', { start: PERIOD.start, end: { toString: 1 } }],
   ])('returns 422 for a period that %s', async (_description, period) => {
-    const [manager, amenity] = await Promise.all([createManager(), createAmenity()]);
+    const manager = await createManager();
+    const amenity = await createAmenity();
 
     expect(await manager.client.post(`/amenities/${amenity.id}/closures`, period)).toMatchObject({
       status: 422,
@@ -151,7 +154,7 @@ describe('an archived amenity', () => {
   it('has its upcoming bookings cancelled with a refund', async () => {
     const { resident, booking } = await createArchivedAmenity();
 
-    expect(await reloadBooking(resident, booking)).toMatchObject({
+    expect(await fetchBooking(resident, booking)).toMatchObject({
       status: 'cancelled',
       refundStatus: 'pending',
     });
@@ -171,7 +174,15 @@ describe('an archived amenity', () => {
   it('cannot be booked', async () => {
     const { resident, amenity } = await createArchivedAmenity();
 
-    expect(await requestBooking(resident, amenity)).toMatchObject({ status: 404 });
+    expect(await postBooking(resident, amenity)).toMatchObject({ status: 404 });
+  });
+
+  it('cannot be booked by a manager, who still sees it', async () => {
+    const { manager, amenity } = await createArchivedAmenity();
+
+    const response = await postBooking(manager, amenity);
+
+    expect(response.body.error.code).toBe('slot_not_offered');
   });
 
   it('can be booked once restored', async () => {
@@ -179,6 +190,6 @@ describe('an archived amenity', () => {
 
     await manager.client.post(`/amenities/${amenity.id}/restore`);
 
-    expect(await requestBooking(resident, amenity)).toMatchObject({ status: 201 });
+    expect(await postBooking(resident, amenity)).toMatchObject({ status: 201 });
   });
 });

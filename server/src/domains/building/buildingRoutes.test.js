@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { createAmenity } from '../../../test/bookingFixtures.js';
+import { createReader } from '../../../test/keyCardFixtures.js';
 import { createApiClient, getContext, getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
 import { createManager, createResident, createStaff, createUnit } from '../../../test/userFixtures.js';
 import { getSetupChecklist } from './buildingService.js';
@@ -22,7 +24,8 @@ describe('GET /auth/building', () => {
 
 describe('PUT /building', () => {
   it('stores the settings for every user', async () => {
-    const [manager, resident] = [await createManager(), await createResident()];
+    const manager = await createManager();
+    const resident = await createResident();
 
     await manager.client.put('/building', SETTINGS);
 
@@ -93,20 +96,8 @@ describe('getSetupChecklist', () => {
     const { client } = await createManager();
     await Promise.all([createUnit(), createStaff()]);
     await getSuccessBody(client.put('/building', SETTINGS));
-    await getSuccessBody(client.post('/readers', { name: 'Front door' }));
-    await getSuccessBody(
-      client.post('/amenities', {
-        name: 'Gym',
-        rules: 'Wipe the equipment.',
-        slotMinutes: 60,
-        openTime: '06:00',
-        closeTime: '22:00',
-        capacity: 4,
-        feeCents: 0,
-        maxActivePerUser: 2,
-        cancelHours: 0,
-      }),
-    );
+    await createReader();
+    await createAmenity();
 
     expect(await getSetupChecklist(getContext())).toBeNull();
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createBlock } from '../../../test/blockFixtures.js';
 import {
   createDirectConversation,
   createListingConversation,
@@ -8,6 +9,7 @@ import {
   listMessageTexts,
   startConversation,
 } from '../../../test/conversationFixtures.js';
+import { createReports } from '../../../test/moderationFixtures.js';
 import { connectSocket, flushSocketEvents, recordEvents } from '../../../test/socketFixtures.js';
 import { advanceClock, getContext, setUpTestServer } from '../../../test/testServer.js';
 import { createManager, createResident, createUnit } from '../../../test/userFixtures.js';
@@ -40,14 +42,21 @@ describe('GET /neighbors', () => {
     expect(body.items).toEqual([{ id, name: 'Sam', role: 'resident', unitLabel: null, avatarUrl: null }]);
   });
 
+  it('omits a blocked person', async () => {
+    const resident = await createResident();
+    await createBlock(resident, await createResident());
+
+    const { body } = await resident.client.get('/neighbors');
+
+    expect(body.items).toEqual([]);
+  });
+
   it('matches a unit only for residents who show it', async () => {
     const resident = await createResident();
     const unit = await createUnit({ label: '7A' });
     const visibleResident = await createResident({ unit });
     await createResident({ unit });
-    await getContext().pool.query('UPDATE users SET is_unit_visible = true WHERE id = $1', [
-      visibleResident.id,
-    ]);
+    await visibleResident.client.patch('/me', { isUnitVisible: true });
 
     const { body } = await resident.client.get('/neighbors', { search: '7a' });
 
@@ -57,13 +66,13 @@ describe('GET /neighbors', () => {
 
 describe('POST /conversations', () => {
   it('gives two users one conversation when both start it concurrently', async () => {
-    const first = await createResident();
-    const second = await createResident();
+    const firstResident = await createResident();
+    const secondResident = await createResident();
 
     const conversations = await Promise.all([
-      startConversation(first, { memberIds: [second.id] }),
-      startConversation(second, { memberIds: [first.id] }),
-      startConversation(first, { memberIds: [second.id] }),
+      startConversation(firstResident, { memberIds: [secondResident.id] }),
+      startConversation(secondResident, { memberIds: [firstResident.id] }),
+      startConversation(firstResident, { memberIds: [secondResident.id] }),
     ]);
 
     expect(new Set(conversations.map(({ id }) => id)).size).toBe(1);
@@ -75,7 +84,7 @@ describe('POST /conversations', () => {
     ['the caller as the member', (resident) => ({ memberIds: [resident.id] })],
     ['memberIds of the wrong type', () => ({ memberIds: 7 })],
     ['null memberIds', () => ({ memberIds: null })],
-  ])('returns 422 for %s', async (_title, buildInput) => {
+  ])('returns 422 for %s', async (_description, buildInput) => {
     const resident = await createResident();
 
     const response = await resident.client.post('/conversations', buildInput(resident));
@@ -119,6 +128,15 @@ describe('listing conversations', () => {
     expect(response.status).toBe(409);
   });
 
+  it('returns 404 for a hidden listing', async () => {
+    const { listing } = await createListingConversation();
+    const [reporter] = await createReports({ targetType: 'listing', targetId: listing.id }, 3);
+
+    const response = await reporter.client.post('/conversations', { listingId: listing.id });
+
+    expect(response.status).toBe(404);
+  });
+
   it.each([
     ['sold', 409],
     ['removed', 404],
@@ -134,12 +152,19 @@ describe('listing conversations', () => {
 
   it.each(['sold', 'removed'])('takes no message once the listing is %s', async (listingStatus) => {
     const { buyer, listing, conversation } = await createListingConversation();
-    await emitMessage(buyer, conversation, { text: 'Before' });
     await setListingStatus(listing, listingStatus);
 
-    const acknowledgement = await emitMessage(buyer, conversation, { text: 'After' });
+    const acknowledgement = await emitMessage(buyer, conversation);
 
     expect(acknowledgement).toMatchObject({ status: 409, error: { code: 'conversation_closed' } });
+  });
+
+  it.each(['sold', 'removed'])('stays readable once the listing is %s', async (listingStatus) => {
+    const { buyer, listing, conversation } = await createListingConversation();
+    await emitMessage(buyer, conversation, { text: 'Before' });
+
+    await setListingStatus(listing, listingStatus);
+
     expect(await listMessageTexts(buyer, conversation)).toEqual(['Before']);
   });
 });

@@ -26,7 +26,8 @@ describe('event permissions', () => {
     ['post', '/events/:id/cancel'],
     ['get', '/events/:id/attendees'],
   ])('returns 403 to staff for %s %s', async (method, path) => {
-    const [event, staff] = [await createEvent(manager), await createStaff()];
+    const event = await createEvent(manager);
+    const staff = await createStaff();
 
     const response = await staff.client[method](path.replace(':id', event.id));
 
@@ -150,6 +151,15 @@ describe('PATCH /events/:id', () => {
     const response = await manager.client.patch(`/events/${event.id}`, { capacity: 1 });
 
     expect(response).toMatchObject({ status: 409, body: { error: { code: 'capacity_below_rsvp_count' } } });
+  });
+
+  it('returns 409 for a cancelled event', async () => {
+    const event = await createEvent(manager);
+    await manager.client.post(`/events/${event.id}/cancel`);
+
+    const response = await manager.client.patch(`/events/${event.id}`, { place: 'Roof' });
+
+    expect(response).toMatchObject({ status: 409, body: { error: { code: 'event_cancelled' } } });
   });
 
   it('removes the limit for a null capacity', async () => {

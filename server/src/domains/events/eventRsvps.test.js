@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
 import { addHours } from 'date-fns';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { listSortedStatuses, runConcurrently } from '../../../test/concurrency.js';
 import { createEvent, createRsvp } from '../../../test/eventFixtures.js';
 import { connectSocket, waitForEvent } from '../../../test/socketFixtures.js';
 import { advanceClock, getContext, getSuccessBody, NOW, setUpTestServer } from '../../../test/testServer.js';
@@ -15,10 +16,11 @@ let manager;
 let resident;
 
 beforeEach(async () => {
-  [manager, resident] = [await createManager(), await createResident()];
+  manager = await createManager();
+  resident = await createResident();
 });
 
-function reloadEvent(event) {
+function fetchEvent(event) {
   return getSuccessBody(manager.client.get(`/events/${event.id}`));
 }
 
@@ -45,22 +47,21 @@ describe('PUT /events/:id/rsvp', () => {
 
   it('admits exactly the capacity from concurrent users', async () => {
     const event = await createEvent(manager, { capacity: 3 });
-    const residents = await Promise.all(Array.from({ length: 30 }, () => createResident()));
+    const residents = await runConcurrently(30, () => createResident());
 
     const responses = await Promise.all(
       residents.map(({ client }) => client.put(`/events/${event.id}/rsvp`)),
     );
 
-    const statuses = responses.map((response) => response.status).sort();
-    expect(statuses).toEqual([...Array(3).fill(200), ...Array(27).fill(409)]);
+    expect(listSortedStatuses(responses)).toEqual([...Array(3).fill(200), ...Array(27).fill(409)]);
   });
 
   it('counts concurrent RSVPs of one user once', async () => {
     const event = await createEvent(manager, { capacity: 1 });
 
-    await Promise.all(Array.from({ length: 8 }, () => createRsvp(resident, event)));
+    await runConcurrently(8, () => createRsvp(resident, event));
 
-    expect(await reloadEvent(event)).toMatchObject({ rsvpCount: 1, rsvpIds: [resident.id] });
+    expect(await fetchEvent(event)).toMatchObject({ rsvpCount: 1, rsvpIds: [resident.id] });
   });
 
   it('returns 409 for a cancelled event', async () => {
@@ -98,13 +99,23 @@ describe('DELETE /events/:id/rsvp', () => {
     expect(await createRsvp(manager, event)).toMatchObject({ rsvpIds: [manager.id] });
   });
 
+  it('returns 409 after the end', async () => {
+    const event = await createEvent(manager);
+    await createRsvp(resident, event);
+    advanceClock({ days: 1 });
+
+    const response = await resident.client.delete(`/events/${event.id}/rsvp`);
+
+    expect(response).toMatchObject({ status: 409, body: { error: { code: 'event_ended' } } });
+  });
+
   it('keeps the count when the user has no RSVP', async () => {
     const event = await createEvent(manager);
     await createRsvp(manager, event);
 
     await resident.client.delete(`/events/${event.id}/rsvp`).expect(204);
 
-    expect(await reloadEvent(event)).toMatchObject({ rsvpCount: 1 });
+    expect(await fetchEvent(event)).toMatchObject({ rsvpCount: 1 });
   });
 });
 
@@ -151,6 +162,6 @@ describe('withdrawFutureRsvps', () => {
       withdrawFutureRsvps(context, transaction, resident.id),
     );
 
-    expect(await Promise.all(events.map(reloadEvent))).toMatchObject([{ rsvpCount: 1 }, { rsvpCount: 0 }]);
+    expect(await Promise.all(events.map(fetchEvent))).toMatchObject([{ rsvpCount: 1 }, { rsvpCount: 0 }]);
   });
 });

@@ -13,7 +13,7 @@ setUpTestServer();
 
 const EMPTY_PERSONAL = { todaysVisitors: [], laterVisitors: [], bookings: [], requests: [], packages: [] };
 
-function getHome(user) {
+function fetchHome(user) {
   return getSuccessBody(user.client.get('/home'));
 }
 
@@ -35,7 +35,7 @@ describe('GET /home', () => {
       advanceClock({ minutes: 1 });
     }
 
-    const { updates } = await getHome(await createResident());
+    const { updates } = await fetchHome(await createResident());
 
     expect(updates.map((update) => update.title)).toEqual(['Fourth', 'Third', 'Second']);
   });
@@ -44,14 +44,14 @@ describe('GET /home', () => {
     const resident = await createResident();
     await sendNotification(resident);
 
-    expect((await getHome(resident)).unreadNotificationCount).toBe(1);
+    expect((await fetchHome(resident)).unreadNotificationCount).toBe(1);
   });
 
   it('returns the records of a resident', async () => {
     const resident = await createResident();
     const { visitor, booking, request, parcel } = await createHomeRecords(resident);
 
-    expect((await getHome(resident)).personal).toMatchObject({
+    expect((await fetchHome(resident)).personal).toMatchObject({
       todaysVisitors: [{ id: visitor.id }],
       bookings: [{ id: booking.id }],
       requests: [{ id: request.id }],
@@ -62,7 +62,7 @@ describe('GET /home', () => {
   it('returns nothing about other units to a resident', async () => {
     await createHomeRecords(await createResident());
 
-    const home = await getHome(await createResident());
+    const home = await fetchHome(await createResident());
 
     expect(home).toMatchObject({ personal: EMPTY_PERSONAL, desk: null, management: null });
   });
@@ -73,7 +73,7 @@ describe('GET /home', () => {
     await createVisitor(resident, { name: 'At 11 PM', windowStart: addHours(NOW, 11), windowEnd });
     await createVisitor(resident, { name: 'At midnight', windowStart: addHours(NOW, 12), windowEnd });
 
-    expect((await getHome(resident)).personal).toMatchObject({
+    expect((await fetchHome(resident)).personal).toMatchObject({
       todaysVisitors: [{ name: 'At 11 PM' }],
       laterVisitors: [{ name: 'At midnight' }],
     });
@@ -82,7 +82,7 @@ describe('GET /home', () => {
   it('returns only the building’s counts to staff', async () => {
     await createHomeRecords(await createResident());
 
-    expect(await getHome(await createStaff())).toMatchObject({
+    expect(await fetchHome(await createStaff())).toMatchObject({
       desk: { visitors: { expected: 1 }, bookingCount: 1, requests: { urgentCount: 1 }, packageCount: 1 },
       personal: null,
       management: null,
@@ -93,13 +93,13 @@ describe('GET /home', () => {
     await createHomeRecords(await createResident());
     const staff = await createStaff({ unit: await createUnit() });
 
-    expect((await getHome(staff)).personal).toEqual(EMPTY_PERSONAL);
+    expect((await fetchHome(staff)).personal).toEqual(EMPTY_PERSONAL);
   });
 
   it('returns the management part to a manager', async () => {
     await createResident({ status: 'pending' });
 
-    expect((await getHome(await createManager())).management).toMatchObject({
+    expect((await fetchHome(await createManager())).management).toMatchObject({
       approvals: { count: 1 },
       reports: { count: 0 },
       setupChecklist: { units: true, amenities: false },

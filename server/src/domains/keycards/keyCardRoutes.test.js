@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
+import { runConcurrently } from '../../../test/concurrency.js';
 import {
   buildPayload,
   createCredential,
@@ -24,12 +25,12 @@ async function createCardHolder(overrides) {
   return { resident, credential: await createCredential(resident) };
 }
 
-async function revokeCard(cardId) {
+async function postRevocation(cardId) {
   const manager = await createManager();
   return manager.client.post(`/keycards/${cardId}/revoke`);
 }
 
-async function reissueCard(userId) {
+async function postReissue(userId) {
   const manager = await createManager();
   return manager.client.post('/keycards', { userId });
 }
@@ -80,7 +81,7 @@ describe('GET /keycard', () => {
 
   it('returns 403 for a revoked card', async () => {
     const { resident, credential } = await createCardHolder();
-    await revokeCard(credential.cardId);
+    await postRevocation(credential.cardId);
 
     const response = await resident.client.get('/keycard');
 
@@ -92,7 +93,7 @@ describe('POST /keycards/:id/revoke', () => {
   it('returns the revoked card', async () => {
     const { credential } = await createCardHolder();
 
-    const response = await revokeCard(credential.cardId);
+    const response = await postRevocation(credential.cardId);
 
     expect(response).toMatchObject({ status: 200, body: { id: credential.cardId, state: 'revoked' } });
   });
@@ -100,7 +101,7 @@ describe('POST /keycards/:id/revoke', () => {
   it('notifies the holder', async () => {
     const { resident, credential } = await createCardHolder();
 
-    await revokeCard(credential.cardId);
+    await postRevocation(credential.cardId);
 
     expect(await listNotifications(resident)).toMatchObject([{ category: 'account', targetType: 'keycard' }]);
   });
@@ -108,7 +109,7 @@ describe('POST /keycards/:id/revoke', () => {
   it('writes one audit entry for concurrent revocations', async () => {
     const { resident, credential } = await createCardHolder();
 
-    await Promise.all([revokeCard(credential.cardId), revokeCard(credential.cardId)]);
+    await Promise.all([postRevocation(credential.cardId), postRevocation(credential.cardId)]);
 
     expect(await listAuditEntries()).toMatchObject([
       { action: 'keycard.revoked', subjectUserId: resident.id },
@@ -117,31 +118,38 @@ describe('POST /keycards/:id/revoke', () => {
 
   it('leaves the replacement of a card active', async () => {
     const { resident, credential } = await createCardHolder();
-    await reissueCard(resident.id);
+    await postReissue(resident.id);
 
-    await revokeCard(credential.cardId);
+    await postRevocation(credential.cardId);
 
     expect((await listCards()).items).toMatchObject([{ state: 'active' }]);
   });
 
   it('returns 404 for an unknown card', async () => {
-    expect((await revokeCard(randomUUID())).status).toBe(404);
+    expect((await postRevocation(randomUUID())).status).toBe(404);
   });
 });
 
 describe('POST /keycards', () => {
-  it('issues a card with a new id', async () => {
-    const { resident, credential } = await createCardHolder();
+  it('issues an active card', async () => {
+    const { resident } = await createCardHolder();
 
-    const response = await reissueCard(resident.id);
+    const response = await postReissue(resident.id);
 
     expect(response).toMatchObject({ status: 201, body: { userId: resident.id, state: 'active' } });
+  });
+
+  it('gives the card a new id', async () => {
+    const { resident, credential } = await createCardHolder();
+
+    const response = await postReissue(resident.id);
+
     expect(response.body.id).not.toBe(credential.cardId);
   });
 
   it('derives the new keys from a new seed', async () => {
     const { resident, credential } = await createCardHolder();
-    await reissueCard(resident.id);
+    await postReissue(resident.id);
 
     const { body } = await (await signInAs(resident)).client.get('/keycard');
 
@@ -151,7 +159,7 @@ describe('POST /keycards', () => {
   it('revokes the previous card', async () => {
     const { resident, credential } = await createCardHolder();
 
-    await reissueCard(resident.id);
+    await postReissue(resident.id);
 
     const decision = await verifyPayload(await createReader(), buildPayload(credential));
     expect(decision).toEqual({ granted: false, reason: 'card_revoked' });
@@ -160,29 +168,36 @@ describe('POST /keycards', () => {
   it('ends the sessions of the holder', async () => {
     const { resident } = await createCardHolder();
 
-    await reissueCard(resident.id);
+    await postReissue(resident.id);
 
     expect((await resident.client.get('/keycard')).status).toBe(401);
+  });
+
+  it('accepts every concurrent reissue', async () => {
+    const { resident } = await createCardHolder();
+
+    const responses = await runConcurrently(5, () => postReissue(resident.id));
+
+    expect(responses.map((response) => response.status)).toEqual([201, 201, 201, 201, 201]);
   });
 
   it('leaves one unrevoked card after concurrent reissues', async () => {
     const { resident } = await createCardHolder();
 
-    const responses = await Promise.all(Array.from({ length: 5 }, () => reissueCard(resident.id)));
+    await runConcurrently(5, () => postReissue(resident.id));
 
     const { rowCount } = await getContext().pool.query('SELECT FROM key_cards WHERE revoked_at IS NULL');
-    expect(responses.map((response) => response.status)).toEqual([201, 201, 201, 201, 201]);
     expect(rowCount).toBe(1);
   });
 
   it.each(['pending', 'suspended'])('returns 409 for a %s account', async (status) => {
     const resident = await createResident({ status });
 
-    expect((await reissueCard(resident.id)).status).toBe(409);
+    expect((await postReissue(resident.id)).status).toBe(409);
   });
 
   it('returns 404 for an unknown user', async () => {
-    expect((await reissueCard(randomUUID())).status).toBe(404);
+    expect((await postReissue(randomUUID())).status).toBe(404);
   });
 });
 
@@ -221,9 +236,9 @@ describe('GET /keycards', () => {
 it.each([
   ['get', '/keycards'],
   ['post', '/keycards'],
-  ['post', `/keycards/${randomUUID()}/revoke`],
-])('returns 403 to staff for manager route %#', async (method, path) => {
+  ['post', '/keycards/:id/revoke'],
+])('returns 403 to staff for %s %s', async (method, path) => {
   const staff = await createStaff();
 
-  expect((await staff.client[method](path)).status).toBe(403);
+  expect((await staff.client[method](path.replace(':id', randomUUID()))).status).toBe(403);
 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { suspendUser } from '../../../test/accountFixtures.js';
 import { buildListingInput, createListing } from '../../../test/listingFixtures.js';
-import { getReferenceCount } from '../../../test/moderationFixtures.js';
 import { advanceClock, getContext, getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
-import { createUpload } from '../../../test/uploadFixtures.js';
-import { createManager, createResident } from '../../../test/userFixtures.js';
+import { createUpload, getReferenceCount } from '../../../test/uploadFixtures.js';
+import { createResident } from '../../../test/userFixtures.js';
 import { queryRows } from '../../db/query.js';
 import { eraseListingData, removeUserListings } from './listingService.js';
 
@@ -107,10 +107,10 @@ describe('GET /listings', () => {
   });
 
   it('omits the listings of a suspended seller', async () => {
-    const [seller, manager] = [await createResident(), await createManager()];
+    const seller = await createResident();
     await createListing(seller);
 
-    await getSuccessBody(manager.client.post(`/users/${seller.id}/suspend`));
+    await suspendUser(seller);
 
     expect(await listTitles(await createResident())).toEqual([]);
   });
@@ -155,7 +155,8 @@ describe('changing a listing', () => {
   });
 
   it('shows a sold listing as sold to a neighbor', async () => {
-    const [seller, neighbor] = [await createResident(), await createResident()];
+    const seller = await createResident();
+    const neighbor = await createResident();
     const listing = await createListing(seller);
 
     await seller.client.post(`/listings/${listing.id}/mark-sold`);
@@ -203,7 +204,8 @@ describe('changing a listing', () => {
 
 describe('offboarding', () => {
   it('removeUserListings leaves only the listings of other sellers', async () => {
-    const [seller, neighbor] = [await createResident(), await createResident()];
+    const seller = await createResident();
+    const neighbor = await createResident();
     await createListing(seller, { title: 'Lamp' });
     await createListing(neighbor, { title: 'Bike' });
 

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createBlock } from '../../../test/blockFixtures.js';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { createListing } from '../../../test/listingFixtures.js';
-import { createBlocker, createReports } from '../../../test/moderationFixtures.js';
+import { createReports } from '../../../test/moderationFixtures.js';
 import { createPost } from '../../../test/postFixtures.js';
 import { listAuditEntries, listNotifications } from '../../../test/storedRecords.js';
 import { advanceClock, getContext, getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
@@ -18,7 +20,9 @@ let neighbor;
 let manager;
 
 beforeEach(async () => {
-  [author, neighbor, manager] = await Promise.all([createResident(), createResident(), createManager()]);
+  author = await createResident();
+  neighbor = await createResident();
+  manager = await createManager();
 });
 
 async function listReviewQueue() {
@@ -45,7 +49,7 @@ describe.each([
     return { isListed: items.some(({ id }) => id === report.targetId), detailStatus: detailResponse.status };
   }
 
-  function sendDecision(decision, user = manager) {
+  function postDecision(decision, user = manager) {
     return user.client.post(`${path}/${report.targetId}/${decision}`);
   }
 
@@ -62,9 +66,7 @@ describe.each([
   });
 
   it('counts concurrent reports by one user once', async () => {
-    await Promise.all(
-      Array.from({ length: 6 }, () => getSuccessBody(neighbor.client.post('/reports', report))),
-    );
+    await runConcurrently(6, () => getSuccessBody(neighbor.client.post('/reports', report)));
 
     expect(await listReviewQueue()).toMatchObject([{ reportCount: 1, hidden: false }]);
   });
@@ -103,13 +105,13 @@ describe.each([
   });
 
   it('is hidden by a manager with no report', async () => {
-    await sendDecision('hide');
+    await postDecision('hide');
 
     expect(await getVisibility(neighbor)).toEqual(INVISIBLE);
   });
 
   it('joins the review queue when a manager hides it', async () => {
-    await sendDecision('hide');
+    await postDecision('hide');
 
     expect(await listReviewQueue()).toMatchObject([{ targetType, id: report.targetId, reportCount: 0 }]);
   });
@@ -117,14 +119,14 @@ describe.each([
   it('is visible again after restore', async () => {
     await createReports(report, 3);
 
-    await sendDecision('restore');
+    await postDecision('restore');
 
     expect(await getVisibility(neighbor)).toEqual(VISIBLE);
   });
 
   it('counts only new reporters after restore', async () => {
     const reporters = await createReports(report, 3);
-    await sendDecision('restore');
+    await postDecision('restore');
 
     await Promise.all([...reporters, neighbor].map((user) => user.client.post('/reports', report)));
 
@@ -134,7 +136,7 @@ describe.each([
   });
 
   it('is invisible to its author after remove', async () => {
-    await sendDecision('remove');
+    await postDecision('remove');
 
     expect(await getVisibility(author)).toEqual(INVISIBLE);
   });
@@ -142,7 +144,7 @@ describe.each([
   it.each(['restore', 'remove'])('leaves the review queue after %s', async (decision) => {
     await createReports(report, 3);
 
-    await sendDecision(decision);
+    await postDecision(decision);
 
     expect(await listReviewQueue()).toEqual([]);
   });
@@ -161,7 +163,7 @@ describe.each([
   ])('notifies its author after %s', async (decision, expectedOutcome) => {
     await createReports(report, 3);
 
-    await sendDecision(decision);
+    await postDecision(decision);
 
     expect(await listNotificationTitles(author)).toContain(`Your ${targetType} ${expectedOutcome}`);
   });
@@ -173,7 +175,7 @@ describe.each([
   ])('gets one audit entry for a repeated %s', async (decision, action) => {
     await createReports(report, 1);
 
-    await Promise.all([sendDecision(decision), sendDecision(decision)]);
+    await Promise.all([postDecision(decision), postDecision(decision)]);
 
     expect(await listAuditEntries()).toEqual([
       {
@@ -187,19 +189,19 @@ describe.each([
   });
 
   it.each(['hide', 'restore', 'remove'])('returns 403 for %s by staff', async (decision) => {
-    const response = await sendDecision(decision, await createStaff());
+    const response = await postDecision(decision, await createStaff());
 
     expect(response.status).toBe(403);
   });
 
   it('is invisible to a user who blocked its author', async () => {
-    const blocker = await createBlocker(author);
+    await createBlock(neighbor, author);
 
-    expect(await getVisibility(blocker)).toEqual(INVISIBLE);
+    expect(await getVisibility(neighbor)).toEqual(INVISIBLE);
   });
 
   it('stays visible to a user whom its author blocked', async () => {
-    await getSuccessBody(author.client.put(`/blocks/${neighbor.id}`));
+    await createBlock(author, neighbor);
 
     expect(await getVisibility(neighbor)).toEqual(VISIBLE);
   });

@@ -14,42 +14,42 @@ beforeEach(async () => {
   await sendNotification(resident, { title: 'Later' });
 });
 
-function getInbox(user, query) {
+function fetchInbox(user, query) {
   return getSuccessBody(user.client.get('/notifications', query));
 }
 
 describe('GET /notifications', () => {
   it('lists the latest first', async () => {
-    expect((await getInbox(resident)).items).toMatchObject([{ title: 'Later' }, { title: 'Earlier' }]);
+    expect((await fetchInbox(resident)).items).toMatchObject([{ title: 'Later' }, { title: 'Earlier' }]);
   });
 
   it('continues from the cursor', async () => {
-    const { nextCursor } = await getInbox(resident, { limit: 1 });
+    const { nextCursor } = await fetchInbox(resident, { limit: 1 });
 
-    const page = await getInbox(resident, { cursor: nextCursor });
+    const page = await fetchInbox(resident, { cursor: nextCursor });
 
     expect(page).toMatchObject({ items: [{ title: 'Earlier' }], nextCursor: null });
   });
 
   it('omits the notifications of other users', async () => {
-    expect(await getInbox(await createResident())).toMatchObject({ items: [], unreadCount: 0 });
+    expect(await fetchInbox(await createResident())).toMatchObject({ items: [], unreadCount: 0 });
   });
 });
 
 describe('POST /notifications/:id/read', () => {
   it('marks only that notification read', async () => {
-    const [notification] = (await getInbox(resident)).items;
+    const [notification] = (await fetchInbox(resident)).items;
 
     await resident.client.post(`/notifications/${notification.id}/read`);
 
-    expect((await getInbox(resident)).items).toMatchObject([
+    expect((await fetchInbox(resident)).items).toMatchObject([
       { readAt: expect.any(String) },
       { readAt: null },
     ]);
   });
 
   it('returns 404 to a user who is not a recipient', async () => {
-    const [notification] = (await getInbox(resident)).items;
+    const [notification] = (await fetchInbox(resident)).items;
     const neighbor = await createResident();
 
     const response = await neighbor.client.post(`/notifications/${notification.id}/read`);
@@ -62,12 +62,12 @@ describe('POST /notifications/read-all', () => {
   it('clears the unread count', async () => {
     await resident.client.post('/notifications/read-all');
 
-    expect((await getInbox(resident)).unreadCount).toBe(0);
+    expect((await fetchInbox(resident)).unreadCount).toBe(0);
   });
 
   it('leaves the inbox of another user unread', async () => {
     await (await createResident()).client.post('/notifications/read-all');
 
-    expect((await getInbox(resident)).unreadCount).toBe(2);
+    expect((await fetchInbox(resident)).unreadCount).toBe(2);
   });
 });

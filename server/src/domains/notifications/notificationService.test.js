@@ -49,8 +49,8 @@ describe('notifyUsers', () => {
 
     const events = await collectEvents(resident, () => sendNotification(resident));
 
-    expect(events).toHaveLength(1);
-    expect(events).toEqual((await resident.client.get('/notifications')).body.items);
+    const [listedNotification] = (await resident.client.get('/notifications')).body.items;
+    expect(events).toEqual([listedNotification]);
   });
 
   it('emits nothing to another user', async () => {
@@ -62,7 +62,7 @@ describe('notifyUsers', () => {
   });
 
   it.each(ALERT_CASES)(
-    'sets shouldAlert to $shouldAlert for packages when $mutedCategory is muted and urgent is $urgent',
+    'sets shouldAlert to $shouldAlert for packages with $mutedCategory muted, urgent $urgent',
     async ({ mutedCategory, urgent, shouldAlert }) => {
       const resident = await createResident();
       await muteCategory(resident, mutedCategory);
@@ -91,21 +91,23 @@ describe('notifyUsers', () => {
 });
 
 describe('notifyRoles', () => {
-  it('reaches only the given roles', async () => {
-    const [manager, resident] = [await createManager(), await createResident()];
+  it.each([
+    [1, 'a listed role', createManager],
+    [0, 'another role', createResident],
+  ])('stores %i notifications for %s', async (expectedCount, _description, createUser) => {
+    const user = await createUser();
 
     await runInTransaction(getContext().pool, (transaction) =>
       notifyRoles(getContext(), transaction, ['manager'], buildNotificationContent()),
     );
 
-    expect(await listNotifications(manager)).toHaveLength(1);
-    expect(await listNotifications(resident)).toHaveLength(0);
+    expect(await listNotifications(user)).toHaveLength(expectedCount);
   });
 });
 
 describe('notifyBuilding', () => {
   it.each(ALERT_CASES)(
-    'sets shouldAlert to $shouldAlert for packages when $mutedCategory is muted and urgent is $urgent',
+    'sets shouldAlert to $shouldAlert for packages with $mutedCategory muted, urgent $urgent',
     async ({ mutedCategory, urgent, shouldAlert }) => {
       const resident = await createResident();
       await muteCategory(resident, mutedCategory);

@@ -1,8 +1,9 @@
 import { MAX_ALERT_AGE_HOURS } from '@fanlight/contracts/notifications';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { suspendUser } from '../../../test/accountFixtures.js';
 import { muteCategory, sendNotification } from '../../../test/notificationFixtures.js';
 import { advanceClock, createApiClient, getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
-import { createManager, createResident, signInAs } from '../../../test/userFixtures.js';
+import { createResident, signInAs } from '../../../test/userFixtures.js';
 
 setUpTestServer();
 
@@ -83,7 +84,7 @@ describe('a device token', () => {
   });
 
   it('stops working at suspension', async () => {
-    await (await createManager()).client.post(`/users/${resident.id}/suspend`);
+    await suspendUser(resident);
 
     expect((await deviceClient.get('/push/notifications')).status).toBe(403);
   });

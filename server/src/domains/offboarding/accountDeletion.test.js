@@ -1,4 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { postSignUp } from '../../../test/accountFixtures.js';
+import { createBlock } from '../../../test/blockFixtures.js';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { createDirectConversation, emitMessage } from '../../../test/conversationFixtures.js';
 import { buildPayload, createReader, verifyPayload } from '../../../test/keyCardFixtures.js';
 import { createListing } from '../../../test/listingFixtures.js';
@@ -11,28 +14,29 @@ import { createPost } from '../../../test/postFixtures.js';
 import { createRequest } from '../../../test/requestFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
 import { createApiClient, getSuccessBody, runQueuedJobs, setUpTestServer } from '../../../test/testServer.js';
+import { createUpdate } from '../../../test/updateFixtures.js';
 import { createUpload } from '../../../test/uploadFixtures.js';
 import { createManager, createResident, PASSWORD } from '../../../test/userFixtures.js';
 
 setUpTestServer();
 
-function requestDeletion(user, password = PASSWORD) {
+function postDeletion(user, password = PASSWORD) {
   return user.client.post('/auth/delete-account', { password });
 }
 
 async function createDeletedResident() {
   const records = await createResidentWithRecords();
-  await getSuccessBody(requestDeletion(records.resident));
+  await getSuccessBody(postDeletion(records.resident));
   return records;
 }
 
 describe('POST /auth/delete-account', () => {
   it.each(['active', 'pending'])('returns 204 for a user who is %s', async (status) => {
-    expect((await requestDeletion(await createResident({ status }))).status).toBe(204);
+    expect((await postDeletion(await createResident({ status }))).status).toBe(204);
   });
 
   it('returns a field message for a wrong password', async () => {
-    const response = await requestDeletion(await createResident(), 'not the password');
+    const response = await postDeletion(await createResident(), 'not the password');
 
     expect(response).toMatchObject({
       status: 401,
@@ -42,17 +46,17 @@ describe('POST /auth/delete-account', () => {
 
   it('returns 429 after 10 wrong passwords', async () => {
     const resident = await createResident();
-    await Promise.all(Array.from({ length: 10 }, () => requestDeletion(resident, 'not the password')));
+    await runConcurrently(10, () => postDeletion(resident, 'not the password'));
 
-    expect((await requestDeletion(resident)).status).toBe(429);
+    expect((await postDeletion(resident)).status).toBe(429);
   });
 
   it('returns 401 without a token', async () => {
-    expect((await requestDeletion({ client: createApiClient() })).status).toBe(401);
+    expect((await postDeletion({ client: createApiClient() })).status).toBe(401);
   });
 
   it('returns 409 for the last manager', async () => {
-    expect((await requestDeletion(await createManager())).body.error.code).toBe('last_manager');
+    expect((await postDeletion(await createManager())).body.error.code).toBe('last_manager');
   });
 
   it('changes nothing when its last step fails', async () => {
@@ -60,7 +64,7 @@ describe('POST /auth/delete-account', () => {
     const expectedRows = await dumpDatabase();
     await failAuditInserts();
 
-    const response = await requestDeletion(resident);
+    const response = await postDeletion(resident);
 
     expect(response.status).toBe(503);
     expect(await dumpDatabase()).toEqual(expectedRows);
@@ -94,6 +98,15 @@ describe('after an account is deleted', () => {
     expect(await listNotifications(resident)).toEqual([]);
   });
 
+  it('stores none of the user’s blocks', async () => {
+    const resident = await createResident();
+    await createBlock(resident, await createResident());
+
+    await postDeletion(resident);
+
+    expect((await dumpDatabase()).blocks).toEqual([]);
+  });
+
   it('keeps a building-wide notification for its other recipients', async () => {
     const neighbor = await createResident();
 
@@ -104,9 +117,10 @@ describe('after an account is deleted', () => {
 
   it('lets the email sign up again', async () => {
     const { resident } = await createDeletedResident();
-    const input = { email: resident.email, password: PASSWORD, unit: '12B', name: 'Maya Chen' };
 
-    expect((await createApiClient().post('/auth/signup', input)).status).toBe(201);
+    const response = await postSignUp({ email: resident.email, unit: '12B' });
+
+    expect(response.status).toBe(201);
   });
 
   it('cannot be reinstated', async () => {
@@ -127,7 +141,7 @@ describe('after an account is deleted', () => {
     const { sender, recipient, conversation } = await createDirectConversation();
     await emitMessage(sender, conversation, { text: 'See you at six' });
 
-    await requestDeletion(sender);
+    await postDeletion(sender);
 
     const { body } = await recipient.client.get(`/conversations/${conversation.id}/messages`);
     expect(body.items).toMatchObject([{ text: 'See you at six', sender: { name: 'Former resident' } }]);
@@ -143,19 +157,19 @@ describe('after an account is deleted', () => {
     const upload = await createUpload(resident);
     await attachUpload(resident, upload.id);
 
-    await requestDeletion(resident);
+    await postDeletion(resident);
     await runQueuedJobs();
 
     expect((await createApiClient().get(upload.url)).status).toBe(404);
   });
 
   it('still serves the image of a manager’s update', async () => {
-    const [manager] = await Promise.all([createManager(), createManager()]);
+    await createManager();
+    const manager = await createManager();
     const upload = await createUpload(manager);
-    const input = { title: 'New bike racks', body: 'On level P1.', urgent: false, imageId: upload.id };
-    await getSuccessBody(manager.client.post('/updates', input));
+    await createUpdate(manager, { imageId: upload.id });
 
-    await getSuccessBody(requestDeletion(manager));
+    await getSuccessBody(postDeletion(manager));
     await runQueuedJobs();
 
     expect((await createApiClient().get(upload.url)).status).toBe(200);

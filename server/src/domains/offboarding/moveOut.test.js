@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { postLogin, postRefresh } from '../../../test/accountFixtures.js';
 import { buildPayload, createReader, verifyPayload } from '../../../test/keyCardFixtures.js';
 import {
   createResidentWithRecords,
@@ -10,7 +11,6 @@ import { connectSocket, waitForEvent } from '../../../test/socketFixtures.js';
 import { listAuditEntries } from '../../../test/storedRecords.js';
 import {
   advanceClock,
-  createApiClient,
   getContext,
   getSuccessBody,
   runQueuedJobs,
@@ -37,7 +37,7 @@ const NO_EFFECTS = {
 };
 const SUSPENDED_RESPONSE = { status: 403, body: { error: { code: 'account_suspended' } } };
 
-function requestMoveOut(manager, user) {
+function postMoveOut(manager, user) {
   return manager.client.post(`/users/${user.id}/move-out`);
 }
 
@@ -47,7 +47,7 @@ function fetchPreview(manager, user) {
 
 async function createMovedOutResident() {
   const records = await createResidentWithRecords();
-  await getSuccessBody(requestMoveOut(records.manager, records.resident));
+  await getSuccessBody(postMoveOut(records.manager, records.resident));
   return records;
 }
 
@@ -97,10 +97,7 @@ describe('access after a move-out', () => {
   it('refuses the password', async () => {
     const { resident } = await createMovedOutResident();
 
-    const response = await createApiClient().post('/auth/login', {
-      email: resident.email,
-      password: PASSWORD,
-    });
+    const response = await postLogin(resident.email, PASSWORD);
 
     expect(response).toMatchObject(SUSPENDED_RESPONSE);
   });
@@ -114,7 +111,7 @@ describe('access after a move-out', () => {
   it('refuses the refresh token', async () => {
     const { resident } = await createMovedOutResident();
 
-    const response = await createApiClient().post('/auth/refresh', { refreshToken: resident.refreshToken });
+    const response = await postRefresh(resident.refreshToken);
 
     expect(response).toMatchObject(SUSPENDED_RESPONSE);
   });
@@ -123,7 +120,7 @@ describe('access after a move-out', () => {
     const resident = await createResident();
     const disconnection = waitForEvent(await connectSocket(resident), 'disconnect');
 
-    await requestMoveOut(await createManager(), resident);
+    await postMoveOut(await createManager(), resident);
 
     expect(await disconnection).toBe('io server disconnect');
   });
@@ -139,7 +136,7 @@ describe('access after a move-out', () => {
 
 describe('POST /users/:id/move-out', () => {
   it('returns a suspended user with no unit', async () => {
-    const response = await requestMoveOut(await createManager(), await createResident());
+    const response = await postMoveOut(await createManager(), await createResident());
 
     expect(response).toMatchObject({ status: 200, body: { status: 'suspended', unitId: null } });
   });
@@ -168,7 +165,7 @@ describe('POST /users/:id/move-out', () => {
     const unit = await createUnit();
     const otherResident = await createResident({ unit });
 
-    await requestMoveOut(await createManager(), await createResident({ unit }));
+    await postMoveOut(await createManager(), await createResident({ unit }));
 
     expect((await otherResident.client.get('/me')).body).toMatchObject({ status: 'active', unitId: unit.id });
   });
@@ -181,7 +178,7 @@ describe('POST /users/:id/move-out', () => {
     await Promise.all([
       createPass(),
       createPass(),
-      requestMoveOut(manager, resident),
+      postMoveOut(manager, resident),
       createPass(),
       createPass(),
     ]);
@@ -193,8 +190,8 @@ describe('POST /users/:id/move-out', () => {
     const manager = await createManager();
     const resident = await createResident({ unit: await createUnit({ label: '7A' }) });
 
-    await requestMoveOut(manager, resident);
-    await requestMoveOut(manager, resident);
+    await postMoveOut(manager, resident);
+    await postMoveOut(manager, resident);
 
     expect(await listAuditEntries()).toMatchObject([{ action: 'account.moved_out', detail: 'Unit 7A' }]);
   });
@@ -204,7 +201,7 @@ describe('POST /users/:id/move-out', () => {
     const expectedRows = await dumpDatabase();
     await failAuditInserts();
 
-    const response = await requestMoveOut(manager, resident);
+    const response = await postMoveOut(manager, resident);
 
     expect(response.status).toBe(503);
     expect(await dumpDatabase()).toEqual(expectedRows);
@@ -213,11 +210,11 @@ describe('POST /users/:id/move-out', () => {
   it('returns 409 for the last manager', async () => {
     const manager = await createManager();
 
-    expect((await requestMoveOut(manager, manager)).body.error.code).toBe('last_manager');
+    expect((await postMoveOut(manager, manager)).body.error.code).toBe('last_manager');
   });
 
   it('returns 409 for a pending account', async () => {
-    const response = await requestMoveOut(await createManager(), await createResident({ status: 'pending' }));
+    const response = await postMoveOut(await createManager(), await createResident({ status: 'pending' }));
 
     expect(response.status).toBe(409);
   });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { listSortedStatuses } from '../../../test/concurrency.js';
 import { createPackage } from '../../../test/packageFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
 import { advanceClock, getContext, setUpTestServer } from '../../../test/testServer.js';
-import { createUpload } from '../../../test/uploadFixtures.js';
+import { createUpload, getReferenceCount } from '../../../test/uploadFixtures.js';
 import { createResident, createStaff, createUnit } from '../../../test/userFixtures.js';
 import { erasePackageData, listWaitingPackages } from './packageService.js';
 
@@ -19,7 +20,7 @@ beforeEach(async () => {
   resident = await createResident({ name: 'Zoë Martínez', unit });
 });
 
-function collectPackage(parcel, collector = { collectorId: resident.id }) {
+function postCollection(parcel, collector = { collectorId: resident.id }) {
   return staff.client.post(`/packages/${parcel.id}/collect`, collector);
 }
 
@@ -123,23 +124,23 @@ describe('GET /packages', () => {
   it('lists a collected package for staff', async () => {
     const parcel = await createPackage(staff, resident);
     await createPackage(staff, resident);
-    await collectPackage(parcel);
+    await postCollection(parcel);
 
     expect(await listPackageIds(staff, { status: 'collected' })).toEqual([parcel.id]);
   });
 
   it('lists only their own collected packages for a resident', async () => {
     const parcel = await createPackage(staff, resident);
-    await collectPackage(parcel);
-    await collectPackage(await createPackage(staff, await createResident()), { collectorName: 'Tom Weiss' });
+    await postCollection(parcel);
+    await postCollection(await createPackage(staff, await createResident()), { collectorName: 'Tom Weiss' });
 
     expect(await listPackageIds(resident, { status: 'collected' })).toEqual([parcel.id]);
   });
 
   it('counts the collections of the current day only', async () => {
-    await collectPackage(await createPackage(staff, resident));
+    await postCollection(await createPackage(staff, resident));
     advanceClock({ days: 1 });
-    await collectPackage(await createPackage(staff, resident));
+    await postCollection(await createPackage(staff, resident));
 
     const response = await staff.client.get('/packages');
 
@@ -158,7 +159,7 @@ describe('GET /packages', () => {
 
 describe('POST /packages/:id/collect', () => {
   it('records the recipient who collected it', async () => {
-    const response = await collectPackage(await createPackage(staff, resident));
+    const response = await postCollection(await createPackage(staff, resident));
 
     expect(response.body).toMatchObject({
       status: 'collected',
@@ -168,7 +169,7 @@ describe('POST /packages/:id/collect', () => {
   });
 
   it('tells the recipients the name of another collector', async () => {
-    await collectPackage(await createPackage(staff, resident), { collectorName: 'Tom Weiss' });
+    await postCollection(await createPackage(staff, resident), { collectorName: 'Tom Weiss' });
 
     expect(await listNotifications(resident)).toContainEqual(
       expect.objectContaining({ body: 'Tom Weiss collected your UPS package.' }),
@@ -176,7 +177,7 @@ describe('POST /packages/:id/collect', () => {
   });
 
   it('sends the collecting recipient a receipt', async () => {
-    await collectPackage(await createPackage(staff, resident));
+    await postCollection(await createPackage(staff, resident));
 
     expect(await listNotifications(resident)).toContainEqual(
       expect.objectContaining({ body: 'You collected your UPS package.' }),
@@ -184,13 +185,13 @@ describe('POST /packages/:id/collect', () => {
   });
 
   it('returns 422 without a collector', async () => {
-    const response = await collectPackage(await createPackage(staff, resident), {});
+    const response = await postCollection(await createPackage(staff, resident), {});
 
     expect(response.status).toBe(422);
   });
 
   it('returns 422 when collectorId is not a recipient', async () => {
-    const response = await collectPackage(await createPackage(staff, resident), { collectorId: staff.id });
+    const response = await postCollection(await createPackage(staff, resident), { collectorId: staff.id });
 
     expect(response.status).toBe(422);
   });
@@ -198,16 +199,16 @@ describe('POST /packages/:id/collect', () => {
   it('accepts one of two concurrent collections', async () => {
     const parcel = await createPackage(staff, resident);
 
-    const responses = await Promise.all([collectPackage(parcel), collectPackage(parcel)]);
+    const responses = await Promise.all([postCollection(parcel), postCollection(parcel)]);
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+    expect(listSortedStatuses(responses)).toEqual([200, 409]);
   });
 });
 
 describe('POST /packages/:id/undo-collection', () => {
   it('returns the package to the waiting list', async () => {
     const parcel = await createPackage(staff, resident);
-    await collectPackage(parcel).expect(200);
+    await postCollection(parcel).expect(200);
 
     await staff.client.post(`/packages/${parcel.id}/undo-collection`);
 
@@ -224,6 +225,15 @@ describe('DELETE /packages/:id', () => {
     expect(await listPackageIds(resident)).toEqual([]);
   });
 
+  it('releases its photo', async () => {
+    const upload = await createUpload(staff);
+    const parcel = await createPackage(staff, resident, { photoId: upload.id });
+
+    await staff.client.delete(`/packages/${parcel.id}`);
+
+    expect(await getReferenceCount(upload)).toBe(0);
+  });
+
   it('replaces the notification that leads to the package', async () => {
     const parcel = await createPackage(staff, resident);
 
@@ -234,7 +244,7 @@ describe('DELETE /packages/:id', () => {
 
   it('returns 409 for a collected package', async () => {
     const parcel = await createPackage(staff, resident);
-    await collectPackage(parcel);
+    await postCollection(parcel);
 
     const response = await staff.client.delete(`/packages/${parcel.id}`);
 
@@ -245,7 +255,7 @@ describe('DELETE /packages/:id', () => {
 describe('listWaitingPackages', () => {
   it('omits collected packages', async () => {
     const parcel = await createPackage(staff, resident);
-    await collectPackage(await createPackage(staff, resident));
+    await postCollection(await createPackage(staff, resident));
 
     expect(await listWaitingPackages(getContext(), resident, 5)).toMatchObject([{ id: parcel.id }]);
   });

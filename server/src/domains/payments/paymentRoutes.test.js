@@ -5,17 +5,19 @@ import {
   createPaidBooking,
   getSlotStart,
   listChargeAmounts,
-  reloadBooking,
-  requestBooking,
+  fetchBooking,
+  postBooking,
   updateAmenity,
 } from '../../../test/bookingFixtures.js';
-import { listAuditEntries } from '../../../test/storedRecords.js';
+import { runConcurrently } from '../../../test/concurrency.js';
+import { listAuditEntries, listNotifications } from '../../../test/storedRecords.js';
 import {
   advanceClock,
   getContext,
   runQueuedJobs,
   setClock,
   setUpTestServer,
+  waitForRow,
 } from '../../../test/testServer.js';
 import { createManager, createResident, createUnit } from '../../../test/userFixtures.js';
 import { createLogger } from '../../logger.js';
@@ -40,20 +42,15 @@ async function createHold() {
     resident,
     amenity,
     booking,
-    requestPayment: () => resident.client.post(`/bookings/${booking.id}/pay`),
-    requestCancellation: () => resident.client.post(`/bookings/${booking.id}/cancel`),
+    postPayment: () => resident.client.post(`/bookings/${booking.id}/pay`),
+    postCancellation: () => resident.client.post(`/bookings/${booking.id}/cancel`),
   };
 }
 
 async function createPendingRefund() {
-  const { resident, requestPayment, requestCancellation } = await createHold();
-  await requestPayment();
-  return { resident, booking: (await requestCancellation()).body };
-}
-
-function waitForRow(statement) {
-  const countRows = async () => (await getContext().pool.query(statement)).rowCount;
-  return vi.waitUntil(countRows, { timeout: 20_000 });
+  const { resident, postPayment, postCancellation } = await createHold();
+  await postPayment();
+  return { resident, booking: (await postCancellation()).body };
 }
 
 function waitForBlockedQuery() {
@@ -62,97 +59,117 @@ function waitForBlockedQuery() {
   );
 }
 
-/** The worker records a failure after `runQueuedJobs` resolves, and a locked job cannot be rescheduled. */
-function waitForJobRelease() {
-  return waitForRow('SELECT 1 FROM graphile_worker.jobs HAVING count(locked_at) = 0');
-}
-
 describe('POST /bookings/:id/pay', () => {
   it('confirms the booking', async () => {
-    const { requestPayment } = await createHold();
+    const { postPayment } = await createHold();
 
-    expect(await requestPayment()).toMatchObject({
+    expect(await postPayment()).toMatchObject({
       status: 200,
       body: { status: 'confirmed', paymentId: expect.any(String) },
     });
   });
 
   it('charges the fee that the booking was made under', async () => {
-    const { resident, amenity, requestPayment } = await createHold();
+    const { resident, amenity, postPayment } = await createHold();
     await updateAmenity(amenity, { feeCents: 9000 });
 
-    await requestPayment();
+    await postPayment();
 
     expect(await listChargeAmounts(resident)).toEqual([4000]);
   });
 
-  it('charges once for concurrent payments', async () => {
-    const { requestPayment } = await createHold();
+  it('returns the confirmed booking to every concurrent payment', async () => {
+    const { postPayment } = await createHold();
 
-    const responses = await Promise.all(Array.from({ length: 10 }, requestPayment));
+    const responses = await runConcurrently(10, postPayment);
 
     expect(responses.map((response) => response.body.status)).toEqual(Array(10).fill('confirmed'));
+  });
+
+  it('charges once for concurrent payments', async () => {
+    const { postPayment } = await createHold();
+
+    await runConcurrently(10, postPayment);
+
     expect(chargePayment).toHaveBeenCalledOnce();
   });
 
-  it('charges nothing for an expired hold', async () => {
-    const { requestPayment } = await createHold();
+  it('returns 409 for an expired hold', async () => {
+    const { postPayment } = await createHold();
     advanceClock({ minutes: 10, seconds: 1 });
 
-    expect(await requestPayment()).toMatchObject({ status: 409, body: { error: { code: 'hold_expired' } } });
+    expect(await postPayment()).toMatchObject({ status: 409, body: { error: { code: 'hold_expired' } } });
+  });
+
+  it('charges nothing for an expired hold', async () => {
+    const { postPayment } = await createHold();
+    advanceClock({ minutes: 10, seconds: 1 });
+
+    await postPayment();
+
     expect(chargePayment).not.toHaveBeenCalled();
   });
 
+  it('returns 409 for a cancelled booking', async () => {
+    const { postPayment, postCancellation } = await createHold();
+    await postCancellation();
+
+    expect(await postPayment()).toMatchObject({
+      status: 409,
+      body: { error: { code: 'booking_cancelled' } },
+    });
+  });
+
   it('keeps the slot when the hold expires during the charge', async () => {
-    const { amenity, requestPayment } = await createHold();
+    const { amenity, postPayment } = await createHold();
     const otherResident = await createResident();
     let competingStatus;
     chargePayment.mockImplementationOnce(async (charge) => {
       advanceClock({ minutes: 11 });
-      competingStatus = requestBooking(otherResident, amenity).then((response) => response.status);
+      competingStatus = postBooking(otherResident, amenity).then((response) => response.status);
       await waitForBlockedQuery();
       return realGateway.chargePayment(charge);
     });
 
-    await requestPayment();
+    await postPayment();
 
     expect(await competingStatus).toBe(409);
   });
 
   it('returns 402 for a decline', async () => {
-    const { requestPayment } = await createHold();
+    const { postPayment } = await createHold();
     chargePayment.mockResolvedValueOnce({ isApproved: false });
 
-    expect(await requestPayment()).toMatchObject({
+    expect(await postPayment()).toMatchObject({
       status: 402,
       body: { error: { code: 'payment_declined' } },
     });
   });
 
   it('keeps the hold for a retry after a decline', async () => {
-    const { requestPayment } = await createHold();
+    const { postPayment } = await createHold();
     chargePayment.mockResolvedValueOnce({ isApproved: false });
-    await requestPayment();
+    await postPayment();
 
-    expect(await requestPayment()).toMatchObject({ body: { status: 'confirmed' } });
+    expect(await postPayment()).toMatchObject({ body: { status: 'confirmed' } });
   });
 
   it('leaves no charge when the server fails after charging', async () => {
-    const { resident, requestPayment } = await createHold();
+    const { resident, postPayment } = await createHold();
     chargePayment.mockImplementationOnce(async (charge) => {
       await realGateway.chargePayment(charge);
       throw new Error('simulated failure after chargePayment');
     });
 
-    await requestPayment();
+    await postPayment();
 
     expect(await listChargeAmounts(resident)).toEqual([]);
   });
 
   it('leaves a balance of zero when it races a cancellation', async () => {
-    const { resident, requestPayment, requestCancellation } = await createHold();
+    const { resident, postPayment, postCancellation } = await createHold();
 
-    await Promise.all([requestPayment(), requestCancellation()]);
+    await Promise.all([postPayment(), postCancellation()]);
     await runQueuedJobs();
 
     expect(await listChargeAmounts(resident)).toBeOneOf([[], [4000, -4000]]);
@@ -161,10 +178,10 @@ describe('POST /bookings/:id/pay', () => {
 
 describe('refunds', () => {
   it('refunds once for concurrent cancellations', async () => {
-    const { requestPayment, requestCancellation } = await createHold();
-    await requestPayment();
+    const { postPayment, postCancellation } = await createHold();
+    await postPayment();
 
-    await Promise.all(Array.from({ length: 10 }, requestCancellation));
+    await runConcurrently(10, postCancellation);
     await runQueuedJobs();
 
     expect(refundPayment).toHaveBeenCalledOnce();
@@ -185,7 +202,7 @@ describe('refunds', () => {
 
     await runQueuedJobs();
 
-    expect(await reloadBooking(resident, booking)).toMatchObject({ refundStatus: 'pending' });
+    expect(await fetchBooking(resident, booking)).toMatchObject({ refundStatus: 'pending' });
   });
 
   it('retries until the gateway succeeds', async () => {
@@ -193,10 +210,9 @@ describe('refunds', () => {
     refundPayment.mockRejectedValueOnce(new Error('simulated gateway timeout'));
 
     await runQueuedJobs();
-    await waitForJobRelease();
     await runQueuedJobs();
 
-    expect(await reloadBooking(resident, booking)).toMatchObject({ refundStatus: 'refunded' });
+    expect(await fetchBooking(resident, booking)).toMatchObject({ refundStatus: 'refunded' });
   });
 
   it('credits the charged unit after the payer has moved', async () => {
@@ -208,6 +224,14 @@ describe('refunds', () => {
 
     const response = await resident.client.get('/charges');
     expect(response.body.items.map((entry) => entry.unitId)).toEqual([resident.unitId, resident.unitId]);
+  });
+
+  it('notifies the payer', async () => {
+    const { resident } = await createPendingRefund();
+
+    await runQueuedJobs();
+
+    expect(await listNotifications(resident)).toMatchObject([{ title: '$40 refunded' }]);
   });
 
   it('writes an audit entry', async () => {
@@ -223,8 +247,8 @@ describe('refunds', () => {
 
 describe('charge lists', () => {
   it('hides a charge from another occupant of the unit', async () => {
-    const { resident, requestPayment } = await createHold();
-    await requestPayment();
+    const { resident, postPayment } = await createHold();
+    await postPayment();
 
     expect(await listChargeAmounts(await createResident({ unit: { id: resident.unitId } }))).toEqual([]);
   });

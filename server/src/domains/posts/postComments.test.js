@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createBlocker, createReports } from '../../../test/moderationFixtures.js';
+import { createBlock } from '../../../test/blockFixtures.js';
+import { createReports } from '../../../test/moderationFixtures.js';
 import { createComment, createPost } from '../../../test/postFixtures.js';
 import { listAuditEntries, listNotifications } from '../../../test/storedRecords.js';
 import { advanceClock, setUpTestServer } from '../../../test/testServer.js';
@@ -101,7 +102,8 @@ describe('GET /posts/:id/comments', () => {
 describe('a comment by a blocked user', () => {
   async function createBlockedComment() {
     const commenter = await createResident();
-    const blocker = await createBlocker(commenter);
+    const blocker = await createResident();
+    await createBlock(blocker, commenter);
     const post = await createPost(blocker);
     await createComment(commenter, post);
     return { blocker, post };

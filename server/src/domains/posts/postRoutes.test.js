@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_POST_LENGTH } from '@fanlight/contracts/posts';
 import { describe, expect, it } from 'vitest';
-import { getReferenceCount } from '../../../test/moderationFixtures.js';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { createComment, createPost } from '../../../test/postFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
 import { advanceClock, getContext, getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
-import { createUpload } from '../../../test/uploadFixtures.js';
+import { createUpload, getReferenceCount } from '../../../test/uploadFixtures.js';
 import { createResident } from '../../../test/userFixtures.js';
 import { erasePostData } from './postService.js';
 
 setUpTestServer();
 
-function getPostAs(user, post) {
+function fetchPost(user, post) {
   return getSuccessBody(user.client.get(`/posts/${post.id}`));
 }
 
@@ -136,30 +136,31 @@ describe('likes', () => {
     const user = await createResident();
     const post = await createPost(user);
 
-    await Promise.all(Array.from({ length: 10 }, () => user.client.put(`/posts/${post.id}/like`)));
+    await runConcurrently(10, () => user.client.put(`/posts/${post.id}/like`));
 
-    expect(await getPostAs(user, post)).toMatchObject({ likeCount: 1, isLiked: true });
+    expect(await fetchPost(user, post)).toMatchObject({ likeCount: 1, isLiked: true });
   });
 
   it('counts the concurrent likes of different users', async () => {
     const author = await createResident();
     const post = await createPost(author);
-    const neighbors = await Promise.all(Array.from({ length: 5 }, () => createResident()));
+    const neighbors = await runConcurrently(5, () => createResident());
 
     await Promise.all(neighbors.map((neighbor) => neighbor.client.put(`/posts/${post.id}/like`)));
 
-    expect(await getPostAs(author, post)).toMatchObject({ likeCount: 5, isLiked: false });
+    expect(await fetchPost(author, post)).toMatchObject({ likeCount: 5, isLiked: false });
   });
 
   it('removes one like for concurrent unlikes', async () => {
-    const [author, neighbor] = [await createResident(), await createResident()];
+    const author = await createResident();
+    const neighbor = await createResident();
     const post = await createPost(author);
     await author.client.put(`/posts/${post.id}/like`);
     await neighbor.client.put(`/posts/${post.id}/like`);
 
-    await Promise.all(Array.from({ length: 5 }, () => neighbor.client.delete(`/posts/${post.id}/like`)));
+    await runConcurrently(5, () => neighbor.client.delete(`/posts/${post.id}/like`));
 
-    expect(await getPostAs(neighbor, post)).toMatchObject({ likeCount: 1, isLiked: false });
+    expect(await fetchPost(neighbor, post)).toMatchObject({ likeCount: 1, isLiked: false });
   });
 
   it('returns 404 for an unknown post', async () => {
@@ -193,13 +194,14 @@ describe('erasePostData', () => {
   });
 
   it('removes the user from the counts of other posts', async () => {
-    const [author, neighbor] = [await createResident(), await createResident()];
+    const author = await createResident();
+    const neighbor = await createResident();
     const post = await createPost(author);
     await createComment(neighbor, post);
     await neighbor.client.put(`/posts/${post.id}/like`);
 
     await erasePostData(getContext().pool, neighbor.id);
 
-    expect(await getPostAs(author, post)).toMatchObject({ likeCount: 0, commentCount: 0 });
+    expect(await fetchPost(author, post)).toMatchObject({ likeCount: 0, commentCount: 0 });
   });
 });

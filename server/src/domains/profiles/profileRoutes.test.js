@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { postSignUp } from '../../../test/accountFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
 import { createApiClient, getContext, setUpTestServer } from '../../../test/testServer.js';
-import { createUpload } from '../../../test/uploadFixtures.js';
+import { createUpload, getReferenceCount } from '../../../test/uploadFixtures.js';
 import { createManager, createResident, createUnit } from '../../../test/userFixtures.js';
 
 setUpTestServer();
@@ -58,12 +58,12 @@ describe('PATCH /me', () => {
 
   it('releases the upload of a removed avatar', async () => {
     const resident = await createResident();
-    await resident.client.patch('/me', { avatarId: (await createUpload(resident)).id });
+    const upload = await createUpload(resident);
+    await resident.client.patch('/me', { avatarId: upload.id });
 
     await resident.client.patch('/me', { avatarId: null });
 
-    const { rows } = await getContext().pool.query('SELECT reference_count FROM uploads');
-    expect(rows).toEqual([{ reference_count: 0 }]);
+    expect(await getReferenceCount(upload)).toBe(0);
   });
 
   it('refuses the upload of another user as an avatar', async () => {

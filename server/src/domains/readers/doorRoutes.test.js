@@ -5,6 +5,7 @@ import {
   buildPayload,
   createCredential,
   createReader,
+  createReaderAndCard,
   verifyPayload,
 } from '../../../test/keyCardFixtures.js';
 import { advanceClock, getContext, NOW, setUpTestServer } from '../../../test/testServer.js';
@@ -12,13 +13,6 @@ import { createManager, createResident } from '../../../test/userFixtures.js';
 import { rotateKeyCardSeed } from '../keycards/keyCardService.js';
 
 setUpTestServer();
-
-async function createReaderAndCard() {
-  const manager = await createManager();
-  const resident = await createResident();
-  const credential = await createCredential(resident);
-  return { manager, resident, credential, reader: await createReader({ manager }) };
-}
 
 describe('POST /readers/verify', () => {
   it.each([

@@ -162,10 +162,10 @@ describe('GET /access-events', () => {
 it.each([
   ['get', '/readers'],
   ['post', '/readers'],
-  ['post', `/readers/${randomUUID()}/revoke`],
+  ['post', '/readers/:id/revoke'],
   ['get', '/access-events'],
-])('returns 403 to staff for manager route %#', async (method, path) => {
+])('returns 403 to staff for %s %s', async (method, path) => {
   const staff = await createStaff();
 
-  expect((await staff.client[method](path)).status).toBe(403);
+  expect((await staff.client[method](path.replace(':id', randomUUID()))).status).toBe(403);
 });

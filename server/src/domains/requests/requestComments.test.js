@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { fetchRequest, setUpRequest } from '../../../test/requestFixtures.js';
+import { fetchRequest, createRequestWithUsers } from '../../../test/requestFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
 import { getContext, setUpTestServer } from '../../../test/testServer.js';
 import { createResident } from '../../../test/userFixtures.js';
@@ -12,7 +12,7 @@ function postComment(user, request, text) {
 
 describe('POST /requests/:id/comments', () => {
   it('adds comments to the request in order', async () => {
-    const { resident, staff, request } = await setUpRequest();
+    const { resident, staff, request } = await createRequestWithUsers();
 
     await postComment(resident, request, 'Any news?');
     await postComment(staff, request, 'Before noon.');
@@ -24,7 +24,7 @@ describe('POST /requests/:id/comments', () => {
   });
 
   it('notifies the resident of a staff comment', async () => {
-    const { resident, staff, request } = await setUpRequest();
+    const { resident, staff, request } = await createRequestWithUsers();
 
     await postComment(staff, request, 'Before noon.');
 
@@ -32,7 +32,7 @@ describe('POST /requests/:id/comments', () => {
   });
 
   it('notifies all staff when the request has no assignee', async () => {
-    const { resident, staff, request } = await setUpRequest();
+    const { resident, staff, request } = await createRequestWithUsers();
 
     await postComment(resident, request, 'Any news?');
 
@@ -40,7 +40,7 @@ describe('POST /requests/:id/comments', () => {
   });
 
   it('does not notify other staff when the request has an assignee', async () => {
-    const { resident, staff, request } = await setUpRequest({ status: 'in_progress' });
+    const { resident, staff, request } = await createRequestWithUsers({ status: 'in_progress' });
 
     await postComment(resident, request, 'Any news?');
 
@@ -48,7 +48,7 @@ describe('POST /requests/:id/comments', () => {
   });
 
   it('notifies the assignee', async () => {
-    const { resident, request } = await setUpRequest({ status: 'in_progress' });
+    const { resident, request } = await createRequestWithUsers({ status: 'in_progress' });
 
     await postComment(resident, request, 'Any news?');
 
@@ -56,7 +56,7 @@ describe('POST /requests/:id/comments', () => {
   });
 
   it('does not notify an assignee who is no longer staff', async () => {
-    const { resident, request } = await setUpRequest({ status: 'in_progress' });
+    const { resident, request } = await createRequestWithUsers({ status: 'in_progress' });
     await getContext().pool.query(`UPDATE users SET role = 'resident' WHERE id = $1`, [request.assigneeId]);
 
     await postComment(resident, request, 'Any news?');
@@ -65,7 +65,7 @@ describe('POST /requests/:id/comments', () => {
   });
 
   it('notifies all staff when the assignee is suspended', async () => {
-    const { resident, staff, request } = await setUpRequest({ status: 'in_progress' });
+    const { resident, staff, request } = await createRequestWithUsers({ status: 'in_progress' });
     await getContext().pool.query(`UPDATE users SET status = 'suspended' WHERE id = $1`, [
       request.assigneeId,
     ]);
@@ -76,7 +76,7 @@ describe('POST /requests/:id/comments', () => {
   });
 
   it('returns 404 to a neighbor', async () => {
-    const { request } = await setUpRequest();
+    const { request } = await createRequestWithUsers();
 
     const response = await postComment(await createResident(), request, 'Hello');
 
@@ -84,7 +84,7 @@ describe('POST /requests/:id/comments', () => {
   });
 
   it('returns 422 for blank text', async () => {
-    const { resident, request } = await setUpRequest();
+    const { resident, request } = await createRequestWithUsers();
 
     const response = await postComment(resident, request, ' ');
 

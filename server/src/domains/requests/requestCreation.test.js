@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { buildRequestInput, createRequest, listRequestIds } from '../../../test/requestFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
 import { NOW, setUpTestServer } from '../../../test/testServer.js';
@@ -88,7 +89,8 @@ describe('POST /requests', () => {
     ['staff', createStaff],
     ['managers', createManager],
   ])('notifies %s of an urgent request', async (_role, createRecipient) => {
-    const [resident, recipient] = await Promise.all([createResident(), createRecipient()]);
+    const resident = await createResident();
+    const recipient = await createRecipient();
 
     const request = await createRequest(resident, { priority: 'urgent' });
 
@@ -120,13 +122,14 @@ describe('POST /requests with a stored id', () => {
     const resident = await createResident();
     const id = randomUUID();
 
-    await Promise.all(Array.from({ length: 10 }, () => createRequest(resident, { id })));
+    await runConcurrently(10, () => createRequest(resident, { id }));
 
     expect(await listRequestIds(resident)).toEqual([id]);
   });
 
   it('does not notify staff again', async () => {
-    const [resident, staff] = await Promise.all([createResident(), createStaff()]);
+    const resident = await createResident();
+    const staff = await createStaff();
     const { id } = await createRequest(resident, { priority: 'urgent' });
 
     await createRequest(resident, { id, priority: 'urgent' });
@@ -135,7 +138,8 @@ describe('POST /requests with a stored id', () => {
   });
 
   it('returns 409 with no stored data to another user', async () => {
-    const [resident, neighbor] = await Promise.all([createResident(), createResident()]);
+    const resident = await createResident();
+    const neighbor = await createResident();
     const { id } = await createRequest(resident);
 
     const { status, body } = await neighbor.client.post('/requests', buildRequestInput({ id }));
@@ -154,7 +158,8 @@ describe('POST /requests with a stored id', () => {
 
 describe('POST /requests with residentId', () => {
   it('lets staff file a request for a resident', async () => {
-    const [resident, staff] = await Promise.all([createResident(), createStaff()]);
+    const resident = await createResident();
+    const staff = await createStaff();
 
     const request = await createRequest(staff, { residentId: resident.id });
 
@@ -166,7 +171,8 @@ describe('POST /requests with residentId', () => {
   });
 
   it('notifies that resident', async () => {
-    const [resident, staff] = await Promise.all([createResident(), createStaff()]);
+    const resident = await createResident();
+    const staff = await createStaff();
 
     const request = await createRequest(staff, { residentId: resident.id });
 
@@ -174,7 +180,8 @@ describe('POST /requests with residentId', () => {
   });
 
   it('returns 403 to a resident who names a neighbor', async () => {
-    const [resident, neighbor] = await Promise.all([createResident(), createResident()]);
+    const resident = await createResident();
+    const neighbor = await createResident();
 
     const response = await resident.client.post('/requests', buildRequestInput({ residentId: neighbor.id }));
 
@@ -182,7 +189,8 @@ describe('POST /requests with residentId', () => {
   });
 
   it('returns 422 for an account that is not active', async () => {
-    const [applicant, staff] = await Promise.all([createResident({ status: 'pending' }), createStaff()]);
+    const applicant = await createResident({ status: 'pending' });
+    const staff = await createStaff();
 
     const response = await staff.client.post('/requests', buildRequestInput({ residentId: applicant.id }));
 

@@ -60,7 +60,8 @@ describe('GET /requests for staff', () => {
   });
 
   it('continues from the cursor', async () => {
-    const [resident, staff] = await Promise.all([createResident(), createStaff()]);
+    const resident = await createResident();
+    const staff = await createStaff();
     const normalRequest = await createRequest(resident);
     await createRequest(resident, { priority: 'urgent' });
     const { nextCursor } = await getSuccessBody(staff.client.get('/requests', { limit: 1 }));
@@ -91,7 +92,8 @@ describe('GET /requests for staff', () => {
   });
 
   it('counts the open requests whatever the filter', async () => {
-    const [resident, staff] = await Promise.all([createResident(), createStaff()]);
+    const resident = await createResident();
+    const staff = await createStaff();
     await createRequest(resident);
     await createRequest(resident, { status: 'on_hold' });
     await createRequest(resident, { status: 'completed' });
@@ -112,7 +114,8 @@ describe('GET /requests for staff', () => {
 describe('GET /requests/:id', () => {
   it('gives staff the contact details of the resident', async () => {
     const resident = await createResident({ phone: '+1 212 555 0111' });
-    const [request, staff] = await Promise.all([createRequest(resident), createStaff()]);
+    const request = await createRequest(resident);
+    const staff = await createStaff();
 
     const response = await staff.client.get(`/requests/${request.id}`);
 
@@ -145,7 +148,7 @@ describe('listOpenRequests', () => {
 });
 
 describe('getRequestQueueSummary', () => {
-  it('counts the open requests by urgency and assignment', async () => {
+  it('summarizes only the open requests', async () => {
     const resident = await createResident();
     await createRequest(resident);
     await createRequest(resident, { priority: 'urgent' });

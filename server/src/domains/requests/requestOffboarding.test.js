@@ -1,16 +1,15 @@
 import { describe, expect, it } from 'vitest';
-import { createRequest, fetchRequest, setUpRequest } from '../../../test/requestFixtures.js';
+import { createRequest, fetchRequest, createRequestWithUsers } from '../../../test/requestFixtures.js';
 import { getContext, setUpTestServer } from '../../../test/testServer.js';
-import { createUpload } from '../../../test/uploadFixtures.js';
+import { createUpload, getReferenceCount } from '../../../test/uploadFixtures.js';
 import { createResident } from '../../../test/userFixtures.js';
-import { queryRows } from '../../db/query.js';
 import { eraseRequestData, withdrawEntryPermission } from './requestOffboardingService.js';
 
 setUpTestServer();
 
 describe('withdrawEntryPermission', () => {
   it('clears entryAllowed on an open request', async () => {
-    const { resident, request } = await setUpRequest({ entryAllowed: true });
+    const { resident, request } = await createRequestWithUsers({ entryAllowed: true });
 
     await withdrawEntryPermission(getContext().pool, resident.id);
 
@@ -18,7 +17,7 @@ describe('withdrawEntryPermission', () => {
   });
 
   it('leaves a closed request unchanged', async () => {
-    const { resident, request } = await setUpRequest({ entryAllowed: true, status: 'completed' });
+    const { resident, request } = await createRequestWithUsers({ entryAllowed: true, status: 'completed' });
 
     await withdrawEntryPermission(getContext().pool, resident.id);
 
@@ -26,7 +25,7 @@ describe('withdrawEntryPermission', () => {
   });
 
   it('leaves the request of another resident unchanged', async () => {
-    const { resident, request } = await setUpRequest({ entryAllowed: true });
+    const { resident, request } = await createRequestWithUsers({ entryAllowed: true });
     const neighbor = await createResident();
 
     await withdrawEntryPermission(getContext().pool, neighbor.id);
@@ -54,13 +53,11 @@ describe('eraseRequestData', () => {
 
     await eraseRequestData(getContext().pool, resident.id);
 
-    expect(await queryRows(getContext().pool, 'SELECT reference_count FROM uploads')).toEqual([
-      { referenceCount: 0 },
-    ]);
+    expect(await getReferenceCount(upload)).toBe(0);
   });
 
   it('deletes only the comments of that user', async () => {
-    const { resident, staff, request } = await setUpRequest();
+    const { resident, staff, request } = await createRequestWithUsers();
     await resident.client.post(`/requests/${request.id}/comments`, { text: 'Any news?' });
     await staff.client.post(`/requests/${request.id}/comments`, { text: 'Before noon.' });
 
@@ -70,7 +67,7 @@ describe('eraseRequestData', () => {
   });
 
   it('unassigns the open requests of a staff member', async () => {
-    const { resident, request } = await setUpRequest({ status: 'in_progress' });
+    const { resident, request } = await createRequestWithUsers({ status: 'in_progress' });
 
     await eraseRequestData(getContext().pool, request.assignee.id);
 

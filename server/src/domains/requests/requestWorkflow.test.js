@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { REQUEST_STATUSES } from '@fanlight/contracts/requests';
 import { describe, expect, it } from 'vitest';
-import { fetchRequest, postRequestStatus, setUpRequest } from '../../../test/requestFixtures.js';
+import { listSortedStatuses } from '../../../test/concurrency.js';
+import { fetchRequest, postRequestStatus, createRequestWithUsers } from '../../../test/requestFixtures.js';
 import { connectSocket, flushSocketEvents, recordEvents } from '../../../test/socketFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
 import { setUpTestServer } from '../../../test/testServer.js';
@@ -9,7 +10,7 @@ import { createManager, createResident } from '../../../test/userFixtures.js';
 
 setUpTestServer();
 
-const LEGAL_TRANSITIONS = [
+const VALID_TRANSITIONS = [
   { from: 'submitted', to: 'in_progress' },
   { from: 'submitted', to: 'cancelled' },
   { from: 'in_progress', to: 'on_hold' },
@@ -18,8 +19,8 @@ const LEGAL_TRANSITIONS = [
   { from: 'on_hold', to: 'completed' },
 ];
 const ALL_TRANSITIONS = REQUEST_STATUSES.flatMap((from) => REQUEST_STATUSES.map((to) => ({ from, to })));
-const ILLEGAL_TRANSITIONS = ALL_TRANSITIONS.filter(
-  ({ from, to }) => !LEGAL_TRANSITIONS.some((legal) => legal.from === from && legal.to === to),
+const INVALID_TRANSITIONS = ALL_TRANSITIONS.filter(
+  ({ from, to }) => !VALID_TRANSITIONS.some((transition) => transition.from === from && transition.to === to),
 );
 
 function postAssignee(user, request, assigneeId) {
@@ -27,16 +28,16 @@ function postAssignee(user, request, assigneeId) {
 }
 
 describe('POST /requests/:id/status', () => {
-  it.each(LEGAL_TRANSITIONS)('changes $from to $to', async ({ from, to }) => {
-    const { resident, staff, request } = await setUpRequest({ status: from });
+  it.each(VALID_TRANSITIONS)('changes $from to $to', async ({ from, to }) => {
+    const { resident, staff, request } = await createRequestWithUsers({ status: from });
 
     const response = await postRequestStatus(to === 'cancelled' ? resident : staff, request, to);
 
     expect(response).toMatchObject({ status: 200, body: { status: to } });
   });
 
-  it.each(ILLEGAL_TRANSITIONS)('returns 409 for $from to $to', async ({ from, to }) => {
-    const { resident, staff, request } = await setUpRequest({ status: from });
+  it.each(INVALID_TRANSITIONS)('returns 409 for $from to $to', async ({ from, to }) => {
+    const { resident, staff, request } = await createRequestWithUsers({ status: from });
 
     const response = await postRequestStatus(to === 'cancelled' ? resident : staff, request, to);
 
@@ -44,7 +45,7 @@ describe('POST /requests/:id/status', () => {
   });
 
   it('returns 403 when a manager cancels', async () => {
-    const { request } = await setUpRequest();
+    const { request } = await createRequestWithUsers();
 
     const response = await postRequestStatus(await createManager(), request, 'cancelled');
 
@@ -52,7 +53,7 @@ describe('POST /requests/:id/status', () => {
   });
 
   it('returns 403 when the resident starts the work', async () => {
-    const { resident, request } = await setUpRequest();
+    const { resident, request } = await createRequestWithUsers();
 
     const response = await postRequestStatus(resident, request, 'in_progress');
 
@@ -60,7 +61,7 @@ describe('POST /requests/:id/status', () => {
   });
 
   it('returns 404 to a neighbor', async () => {
-    const { request } = await setUpRequest();
+    const { request } = await createRequestWithUsers();
 
     const response = await postRequestStatus(await createResident(), request, 'cancelled');
 
@@ -68,7 +69,7 @@ describe('POST /requests/:id/status', () => {
   });
 
   it('appends each change to the history', async () => {
-    const { resident, staff, request } = await setUpRequest();
+    const { resident, staff, request } = await createRequestWithUsers();
 
     await postRequestStatus(staff, request, 'in_progress');
     await postRequestStatus(staff, request, 'completed');
@@ -80,19 +81,19 @@ describe('POST /requests/:id/status', () => {
     ]);
   });
 
-  it('applies only one of a concurrent cancellation and start', async () => {
-    const { resident, staff, request } = await setUpRequest();
+  it('applies one of two concurrent changes', async () => {
+    const { resident, staff, request } = await createRequestWithUsers();
 
     const responses = await Promise.all([
       postRequestStatus(resident, request, 'cancelled'),
       postRequestStatus(staff, request, 'in_progress'),
     ]);
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+    expect(listSortedStatuses(responses)).toEqual([200, 409]);
   });
 
   it('assigns an unassigned request to the staff member who starts it', async () => {
-    const { staff, request } = await setUpRequest();
+    const { staff, request } = await createRequestWithUsers();
 
     const response = await postRequestStatus(staff, request, 'in_progress');
 
@@ -100,7 +101,7 @@ describe('POST /requests/:id/status', () => {
   });
 
   it('keeps an existing assignee', async () => {
-    const { staff, request } = await setUpRequest({ status: 'on_hold' });
+    const { staff, request } = await createRequestWithUsers({ status: 'on_hold' });
 
     const response = await postRequestStatus(staff, request, 'in_progress');
 
@@ -108,7 +109,7 @@ describe('POST /requests/:id/status', () => {
   });
 
   it('notifies the resident', async () => {
-    const { resident, request } = await setUpRequest({ status: 'in_progress' });
+    const { resident, request } = await createRequestWithUsers({ status: 'in_progress' });
 
     expect(await listNotifications(resident)).toMatchObject([
       { title: `Request #${request.number} is in progress`, targetType: 'request', targetId: request.id },
@@ -127,7 +128,7 @@ describe('request:status', () => {
   }
 
   it.each(['resident', 'staff'])('reaches the %s', async (role) => {
-    const fixture = await setUpRequest();
+    const fixture = await createRequestWithUsers();
 
     const events = await recordStartOfWork(fixture[role], fixture);
 
@@ -135,7 +136,7 @@ describe('request:status', () => {
   });
 
   it('does not reach a neighbor', async () => {
-    const events = await recordStartOfWork(await createResident(), await setUpRequest());
+    const events = await recordStartOfWork(await createResident(), await createRequestWithUsers());
 
     expect(events).toEqual([]);
   });
@@ -143,7 +144,7 @@ describe('request:status', () => {
 
 describe('POST /requests/:id/assign', () => {
   it('sets the assignee', async () => {
-    const { staff, request } = await setUpRequest();
+    const { staff, request } = await createRequestWithUsers();
 
     const response = await postAssignee(staff, request, staff.id);
 
@@ -151,7 +152,7 @@ describe('POST /requests/:id/assign', () => {
   });
 
   it('removes the assignee for null', async () => {
-    const { staff, request } = await setUpRequest({ status: 'in_progress' });
+    const { staff, request } = await createRequestWithUsers({ status: 'in_progress' });
 
     const response = await postAssignee(staff, request, null);
 
@@ -159,7 +160,7 @@ describe('POST /requests/:id/assign', () => {
   });
 
   it('notifies the assignee once for a repeated assignment', async () => {
-    const { staff, request } = await setUpRequest();
+    const { staff, request } = await createRequestWithUsers();
     const manager = await createManager();
 
     await postAssignee(manager, request, staff.id);
@@ -172,7 +173,7 @@ describe('POST /requests/:id/assign', () => {
     ['a resident', createResident],
     ['unknown', () => ({ id: randomUUID() })],
   ])('returns 422 when the assignee is %s', async (_description, createAssignee) => {
-    const { staff, request } = await setUpRequest();
+    const { staff, request } = await createRequestWithUsers();
 
     const response = await postAssignee(staff, request, (await createAssignee()).id);
 
@@ -180,7 +181,7 @@ describe('POST /requests/:id/assign', () => {
   });
 
   it('returns 409 for a closed request', async () => {
-    const { staff, request } = await setUpRequest({ status: 'completed' });
+    const { staff, request } = await createRequestWithUsers({ status: 'completed' });
 
     const response = await postAssignee(staff, request, staff.id);
 
@@ -188,7 +189,7 @@ describe('POST /requests/:id/assign', () => {
   });
 
   it('returns 403 to the resident', async () => {
-    const { resident, staff, request } = await setUpRequest();
+    const { resident, staff, request } = await createRequestWithUsers();
 
     const response = await postAssignee(resident, request, staff.id);
 
@@ -198,7 +199,7 @@ describe('POST /requests/:id/assign', () => {
 
 describe('GET /requests/assignees', () => {
   it('lists staff with their number of open requests', async () => {
-    const { staff, request } = await setUpRequest();
+    const { staff, request } = await createRequestWithUsers();
     await postAssignee(staff, request, staff.id);
 
     const response = await staff.client.get('/requests/assignees');

@@ -1,19 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { advanceClock, createApiClient, setUpTestServer } from '../../../test/testServer.js';
+import { postLogin, postRefresh } from '../../../test/accountFixtures.js';
+import { runConcurrently } from '../../../test/concurrency.js';
+import { advanceClock, createApiClient, getContext, setUpTestServer } from '../../../test/testServer.js';
 import { createResident, PASSWORD } from '../../../test/userFixtures.js';
+import { lockActiveUser, pruneSessions } from './sessionService.js';
 
 setUpTestServer();
 
-function postLogin(email, password) {
-  return createApiClient().post('/auth/login', { email, password });
-}
-
-function postRefresh(refreshToken) {
-  return createApiClient().post('/auth/refresh', { refreshToken });
-}
-
 function exhaustSignInAttempts(email) {
-  return Promise.all(Array.from({ length: 10 }, () => postLogin(email, 'wrong password')));
+  return runConcurrently(10, () => postLogin(email, 'wrong password'));
 }
 
 describe('POST /auth/login', () => {
@@ -42,7 +37,7 @@ describe('POST /auth/login', () => {
     expect(response).toMatchObject({ status: 401, body: { error: { code: 'invalid_credentials' } } });
   });
 
-  it('answers an unknown email as it answers a wrong password', async () => {
+  it('returns invalid_credentials for an unknown email', async () => {
     const response = await postLogin('unknown@example.com', PASSWORD);
 
     expect(response).toMatchObject({ status: 401, body: { error: { code: 'invalid_credentials' } } });
@@ -126,6 +121,17 @@ describe('POST /auth/refresh', () => {
 
     expect(response.status).toBe(401);
   });
+
+  it('restarts the idle timeout', async () => {
+    const resident = await createResident();
+    advanceClock({ days: 60 });
+    const { body } = await postRefresh(resident.refreshToken);
+    advanceClock({ days: 60 });
+
+    const response = await postRefresh(body.refreshToken);
+
+    expect(response.status).toBe(200);
+  });
 });
 
 describe('POST /auth/logout', () => {
@@ -143,5 +149,28 @@ describe('POST /auth/logout', () => {
     await resident.client.post('/auth/logout');
 
     expect((await postRefresh(resident.refreshToken)).status).toBe(401);
+  });
+});
+
+describe('lockActiveUser', () => {
+  it('refuses a user who was suspended after authentication', async () => {
+    const resident = await createResident({ status: 'suspended' });
+
+    await expect(lockActiveUser(getContext().pool, resident.id)).rejects.toMatchObject({
+      code: 'account_suspended',
+    });
+  });
+});
+
+describe('pruneSessions', () => {
+  it('deletes only the expired sessions', async () => {
+    await createResident();
+    advanceClock({ days: 91 });
+    const resident = await createResident();
+
+    await pruneSessions(getContext());
+
+    const { rows } = await getContext().pool.query('SELECT user_id FROM sessions');
+    expect(rows).toEqual([{ user_id: resident.id }]);
   });
 });

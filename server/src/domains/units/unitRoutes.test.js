@@ -16,7 +16,7 @@ async function listLabels(query) {
   return response.body.items.map((unit) => unit.label);
 }
 
-function importCsv(content, query = {}) {
+function postImport(content, query = {}) {
   return manager.client.post('/units/import').query(query).attach('file', Buffer.from(content), 'units.csv');
 }
 
@@ -28,7 +28,8 @@ describe('unit permissions', () => {
     ['patch', '/units/:id'],
     ['delete', '/units/:id'],
   ])('returns 403 to staff for %s %s', async (method, path) => {
-    const [staff, unit] = [await createStaff(), await createUnit()];
+    const staff = await createStaff();
+    const unit = await createUnit();
 
     const response = await staff.client[method](path.replace(':id', unit.id));
 
@@ -94,7 +95,8 @@ describe('PATCH /units/:id', () => {
   });
 
   it('returns 409 for the label of another unit', async () => {
-    const [unit, otherUnit] = [await createUnit(), await createUnit()];
+    const unit = await createUnit();
+    const otherUnit = await createUnit();
 
     const response = await manager.client.patch(`/units/${unit.id}`, { label: otherUnit.label });
 
@@ -156,7 +158,7 @@ describe('POST /units/import', () => {
   const CSV_TEXT = 'unit,floor\n007,1\n3E2,3\n';
 
   it('adds the units of the file', async () => {
-    await importCsv(CSV_TEXT);
+    await postImport(CSV_TEXT);
 
     expect(await listLabels()).toEqual(['007', '3E2']);
   });
@@ -164,7 +166,7 @@ describe('POST /units/import', () => {
   it('classifies each row in a dry run', async () => {
     await createUnit({ label: '3e2' });
 
-    const response = await importCsv(`${CSV_TEXT}4A,top`, { dryRun: true });
+    const response = await postImport(`${CSV_TEXT}4A,top`, { dryRun: true });
 
     expect(response.body).toMatchObject({
       newUnits: [{ label: '007' }],
@@ -174,33 +176,33 @@ describe('POST /units/import', () => {
   });
 
   it('adds nothing in a dry run', async () => {
-    await importCsv(CSV_TEXT, { dryRun: true }).expect(200);
+    await postImport(CSV_TEXT, { dryRun: true }).expect(200);
 
     expect(await listLabels()).toEqual([]);
   });
 
   it('adds nothing when one row is invalid', async () => {
-    await importCsv(`${CSV_TEXT}4A,top`).expect(422);
+    await postImport(`${CSV_TEXT}4A,top`).expect(422);
 
     expect(await listLabels()).toEqual([]);
   });
 
   it('adds nothing the second time', async () => {
-    await importCsv(CSV_TEXT);
+    await postImport(CSV_TEXT);
 
-    const response = await importCsv(CSV_TEXT);
+    const response = await postImport(CSV_TEXT);
 
     expect(response.body).toMatchObject({ newCount: 0, existingCount: 2 });
   });
 
   it('adds each unit once across concurrent imports', async () => {
-    const responses = await Promise.all([importCsv(CSV_TEXT), importCsv('unit,floor\n3E2,3\n007,1')]);
+    const responses = await Promise.all([postImport(CSV_TEXT), postImport('unit,floor\n3E2,3\n007,1')]);
 
     expect(responses[0].body.newCount + responses[1].body.newCount).toBe(2);
   });
 
   it('returns 413 for a file over 1 MB', async () => {
-    const response = await importCsv(CSV_TEXT.padEnd(1024 * 1024 + 1, '\n'));
+    const response = await postImport(CSV_TEXT.padEnd(1024 * 1024 + 1, '\n'));
 
     expect(response.status).toBe(413);
   });

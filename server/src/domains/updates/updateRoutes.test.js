@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { getReferenceCount } from '../../../test/moderationFixtures.js';
 import { muteCategory } from '../../../test/notificationFixtures.js';
 import { connectSocket, waitForEvent } from '../../../test/socketFixtures.js';
 import { listNotifications } from '../../../test/storedRecords.js';
-import { advanceClock, setUpTestServer } from '../../../test/testServer.js';
+import { advanceClock, getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
 import { buildUpdateInput, createUpdate } from '../../../test/updateFixtures.js';
-import { createUpload } from '../../../test/uploadFixtures.js';
+import { createUpload, getReferenceCount } from '../../../test/uploadFixtures.js';
 import { createManager, createResident, createStaff } from '../../../test/userFixtures.js';
 
 setUpTestServer();
@@ -120,7 +119,14 @@ describe('POST /updates/:id/read', () => {
     const response = await resident.client.post(`/updates/${update.id}/read`);
 
     expect(response.body).toMatchObject({ isRead: true, readBy: [resident.id] });
-    expect(response.body).not.toHaveProperty('readCount');
+  });
+
+  it('withholds readCount from a resident', async () => {
+    const update = await createUpdate(manager);
+
+    const readUpdate = await getSuccessBody(resident.client.post(`/updates/${update.id}/read`));
+
+    expect(readUpdate).not.toHaveProperty('readCount');
   });
 
   it('counts each reader once under concurrent reads', async () => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createApprovedResident, postSignUp } from '../../../test/accountFixtures.js';
+import { createApprovedResident, postRefresh, postSignUp } from '../../../test/accountFixtures.js';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { listAuditEntries, listNotifications } from '../../../test/storedRecords.js';
-import { advanceClock, createApiClient, setUpTestServer } from '../../../test/testServer.js';
+import { advanceClock, setUpTestServer } from '../../../test/testServer.js';
 import { createManager, createResident, createUnit } from '../../../test/userFixtures.js';
 
 setUpTestServer();
@@ -37,7 +38,7 @@ describe('GET /users/approvals', () => {
 });
 
 describe('POST /users/:id/approve', () => {
-  it('lets the existing session in', async () => {
+  it('activates the existing session', async () => {
     const resident = await createApprovedResident(await createManager());
 
     const response = await resident.client.get('/me');
@@ -60,9 +61,10 @@ describe('POST /users/:id/approve', () => {
   });
 
   it('appends one audit entry for two concurrent approvals', async () => {
-    const [manager, applicant] = [await createManager(), await createApplicant()];
+    const manager = await createManager();
+    const applicant = await createApplicant();
 
-    await Promise.all([1, 2].map(() => manager.client.post(`/users/${applicant.id}/approve`)));
+    await runConcurrently(2, () => manager.client.post(`/users/${applicant.id}/approve`));
 
     expect(await listAuditEntries()).toMatchObject([
       { action: 'account.approved', actorId: manager.id, subjectUserId: applicant.id },
@@ -70,7 +72,8 @@ describe('POST /users/:id/approve', () => {
   });
 
   it('returns 409 for a suspended account', async () => {
-    const [manager, resident] = [await createManager(), await createResident({ status: 'suspended' })];
+    const manager = await createManager();
+    const resident = await createResident({ status: 'suspended' });
 
     const response = await manager.client.post(`/users/${resident.id}/approve`);
 
@@ -81,7 +84,8 @@ describe('POST /users/:id/approve', () => {
 describe('POST /users/approve', () => {
   it('approves only the selected accounts', async () => {
     const userIds = [(await createApplicant()).id, (await createApplicant()).id];
-    const [manager, unselectedApplicant] = [await createManager(), await createApplicant()];
+    const manager = await createManager();
+    const unselectedApplicant = await createApplicant();
 
     await manager.client.post('/users/approve', { userIds });
 
@@ -90,7 +94,8 @@ describe('POST /users/approve', () => {
   });
 
   it('skips the ids that are not pending', async () => {
-    const [manager, applicant] = [await createManager(), await createApplicant()];
+    const manager = await createManager();
+    const applicant = await createApplicant();
     const suspendedResident = await createResident({ status: 'suspended' });
 
     const response = await manager.client.post('/users/approve', {
@@ -120,7 +125,7 @@ describe('POST /users/:id/reject', () => {
   it('makes the refresh token return 401', async () => {
     const { refreshToken } = await rejectSignUp(await createManager());
 
-    const response = await createApiClient().post('/auth/refresh', { refreshToken });
+    const response = await postRefresh(refreshToken);
 
     expect(response.status).toBe(401);
   });
@@ -132,7 +137,8 @@ describe('POST /users/:id/reject', () => {
   });
 
   it('returns 409 for an approved account', async () => {
-    const [manager, resident] = [await createManager(), await createResident()];
+    const manager = await createManager();
+    const resident = await createResident();
 
     const response = await manager.client.post(`/users/${resident.id}/reject`);
 

@@ -74,7 +74,8 @@ describe('POST /users/:id/one-time-code', () => {
   });
 
   it('returns 409 for a suspended account', async () => {
-    const [manager, resident] = [await createManager(), await createResident({ status: 'suspended' })];
+    const manager = await createManager();
+    const resident = await createResident({ status: 'suspended' });
 
     const response = await manager.client.post(`/users/${resident.id}/one-time-code`);
 

@@ -4,6 +4,7 @@ import {
   createOneTimeCode,
   postPasswordReset,
 } from '../../../test/accountFixtures.js';
+import { runConcurrently } from '../../../test/concurrency.js';
 import { connectSocket, waitForEvent } from '../../../test/socketFixtures.js';
 import { listAuditEntries } from '../../../test/storedRecords.js';
 import { getContext, setUpTestServer } from '../../../test/testServer.js';
@@ -50,7 +51,8 @@ describe('POST /users/:id/suspend', () => {
   });
 
   it('cancels expected visitors', async () => {
-    const [manager, resident] = [await createManager(), await createResident()];
+    const manager = await createManager();
+    const resident = await createResident();
     const visitor = await createVisitor(resident);
 
     await postSuspension(manager, resident);
@@ -59,7 +61,8 @@ describe('POST /users/:id/suspend', () => {
   });
 
   it('revokes an unused one-time code', async () => {
-    const [manager, resident] = [await createManager(), await createResident()];
+    const manager = await createManager();
+    const resident = await createResident();
     const code = await createOneTimeCode(manager, resident);
 
     await postSuspension(manager, resident);
@@ -68,7 +71,8 @@ describe('POST /users/:id/suspend', () => {
   });
 
   it('appends one audit entry when it is repeated', async () => {
-    const [manager, resident] = [await createManager(), await createResident()];
+    const manager = await createManager();
+    const resident = await createResident();
     await postSuspension(manager, resident);
 
     await postSuspension(manager, resident);
@@ -94,7 +98,8 @@ describe('POST /users/:id/reinstate', () => {
   });
 
   it('does not restore the sessions that suspension ended', async () => {
-    const [manager, resident] = [await createManager(), await createResident()];
+    const manager = await createManager();
+    const resident = await createResident();
     await postSuspension(manager, resident);
 
     await postReinstatement(manager, resident);
@@ -137,7 +142,7 @@ describe('the last active manager', () => {
   });
 
   it('remains when every manager is suspended concurrently', async () => {
-    const managers = await Promise.all([1, 2, 3, 4].map(() => createManager()));
+    const managers = await runConcurrently(4, () => createManager());
 
     const results = await Promise.allSettled(
       managers.map((manager, index) => suspendUser(getContext(), managers.at(index - 1), manager.id)),

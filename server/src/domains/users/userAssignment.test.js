@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createApprovedResident } from '../../../test/accountFixtures.js';
+import { createRequest, fetchRequest } from '../../../test/requestFixtures.js';
 import { connectSocket, waitForEvent } from '../../../test/socketFixtures.js';
 import { listAuditEntries } from '../../../test/storedRecords.js';
 import { getSuccessBody, setUpTestServer } from '../../../test/testServer.js';
@@ -71,12 +72,11 @@ describe('PATCH /users/:id with a unitId', () => {
 
   it('withdraws permission to enter the previous unit', async () => {
     const resident = await createResident();
-    const input = { id: randomUUID(), category: 'plumbing', description: 'Leaking tap', priority: 'normal' };
-    await getSuccessBody(resident.client.post('/requests', { ...input, entryAllowed: true }));
+    const request = await createRequest(resident, { entryAllowed: true });
 
     await transferToNewUnit(resident, '9D');
 
-    expect((await resident.client.get(`/requests/${input.id}`)).body.entryAllowed).toBe(false);
+    expect((await fetchRequest(resident, request)).entryAllowed).toBe(false);
   });
 
   it('sends expected visitors to the new unit', async () => {

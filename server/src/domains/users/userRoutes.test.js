@@ -86,7 +86,7 @@ describe('GET /users', () => {
     expect(listNames(response)).toEqual(['Maya']);
   });
 
-  it('pages in a name order that ignores case and accents', async () => {
+  it('pages in the order of normalized names', async () => {
     await Promise.all(['Zoë', 'Émile', 'amara'].map((name) => createResident({ name })));
     const manager = await createManager({ name: 'Dana' });
 

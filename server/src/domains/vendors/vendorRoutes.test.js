@@ -34,7 +34,7 @@ describe('POST /vendors', () => {
     expect(await postVendor()).toMatchObject({ status: 201, body: { ...VENDOR_INPUT, active: true } });
   });
 
-  it('requires only name and category', async () => {
+  it('defaults the optional fields', async () => {
     const manager = await createManager();
 
     const response = await manager.client.post('/vendors', { name: 'Ace Locks', category: 'Locksmith' });
@@ -126,7 +126,8 @@ describe('GET /vendors', () => {
 
 describe('GET /vendors/:id', () => {
   it('returns the vendor to a resident', async () => {
-    const [resident, vendor] = await Promise.all([createResident(), createVendor()]);
+    const resident = await createResident();
+    const vendor = await createVendor();
 
     const response = await resident.client.get(`/vendors/${vendor.id}`);
 
@@ -134,7 +135,8 @@ describe('GET /vendors/:id', () => {
   });
 
   it('returns 404 to a resident for an inactive vendor', async () => {
-    const [resident, vendor] = await Promise.all([createResident(), createVendor({ active: false })]);
+    const resident = await createResident();
+    const vendor = await createVendor({ active: false });
 
     const response = await resident.client.get(`/vendors/${vendor.id}`);
 
@@ -144,7 +146,8 @@ describe('GET /vendors/:id', () => {
 
 describe('PATCH /vendors/:id', () => {
   it('removes the deal without changing other fields', async () => {
-    const [manager, vendor] = await Promise.all([createManager(), createVendor()]);
+    const manager = await createManager();
+    const vendor = await createVendor();
 
     const response = await manager.client.patch(`/vendors/${vendor.id}`, { dealText: '', promoCode: '' });
 
@@ -154,7 +157,8 @@ describe('PATCH /vendors/:id', () => {
 
 describe('DELETE /vendors/:id', () => {
   it('removes the vendor from the list', async () => {
-    const [manager, vendor] = await Promise.all([createManager(), createVendor()]);
+    const manager = await createManager();
+    const vendor = await createVendor();
 
     await manager.client.delete(`/vendors/${vendor.id}`);
 
@@ -172,7 +176,8 @@ describe('vendor writes', () => {
   });
 
   it.each(['patch', 'delete'])('returns 403 when staff %s a vendor', async (method) => {
-    const [staff, vendor] = await Promise.all([createStaff(), createVendor()]);
+    const staff = await createStaff();
+    const vendor = await createVendor();
 
     const response = await staff.client[method](`/vendors/${vendor.id}`);
 

@@ -1,5 +1,7 @@
 import { addHours, subHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
+import { suspendUser } from '../../../test/accountFixtures.js';
+import { listSortedStatuses, runConcurrently } from '../../../test/concurrency.js';
 import { lockTable, waitUntil } from '../../../test/faults/faultFixtures.js';
 import { connectSocket, waitForEvent } from '../../../test/socketFixtures.js';
 import { listAuditEntries, listNotifications } from '../../../test/storedRecords.js';
@@ -42,7 +44,8 @@ describe('GET /visitors/desk', () => {
   });
 
   it('finds a code typed with a space', async () => {
-    const [resident, staff] = [await createResident(), await createStaff()];
+    const resident = await createResident();
+    const staff = await createStaff();
     const { id, passCode } = await createVisitor(resident);
     await createVisitor(resident);
 
@@ -92,7 +95,8 @@ describe('POST /visitors/:id/check-in', () => {
   });
 
   it('notifies the host', async () => {
-    const [resident, staff] = [await createResident(), await createStaff()];
+    const resident = await createResident();
+    const staff = await createStaff();
     const visitor = await createVisitor(resident, { name: 'Jordan Lee' });
     const notification = waitForEvent(await connectSocket(resident), 'notification:new');
 
@@ -113,11 +117,9 @@ describe('POST /visitors/:id/check-in', () => {
     const staff = await createStaff();
     const visitor = await createVisitor(await createResident());
 
-    const responses = await Promise.all(
-      [1, 2].map(() => staff.client.post(`/visitors/${visitor.id}/check-in`)),
-    );
+    const responses = await runConcurrently(2, () => staff.client.post(`/visitors/${visitor.id}/check-in`));
 
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+    expect(listSortedStatuses(responses)).toEqual([200, 409]);
   });
 
   it('returns 409 for a pass that starts tomorrow', async () => {
@@ -149,6 +151,16 @@ describe('POST /visitors/:id/undo-check-in', () => {
     const response = await staff.client.post(`/visitors/${visitor.id}/undo-check-in`);
 
     expect(response.body).toEqual(visitor);
+  });
+
+  it('cancels the pass of a host who was suspended after the check-in', async () => {
+    const staff = await createStaff();
+    const visitor = await createCheckedInVisitor(staff);
+    await suspendUser({ id: visitor.hostId });
+
+    const response = await staff.client.post(`/visitors/${visitor.id}/undo-check-in`);
+
+    expect(response.body.status).toBe('cancelled');
   });
 
   it('cancels the pass when a suspension of the host is in progress', async () => {

@@ -1,9 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { addHours, addMinutes, subHours } from 'date-fns';
-import { describe, expect, it, vi } from 'vitest';
-import { advanceClock, NOW, setUpTestServer } from '../../../test/testServer.js';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { runConcurrently } from '../../../test/concurrency.js';
+import { advanceClock, getContext, NOW, setClock, setUpTestServer } from '../../../test/testServer.js';
 import { createResident, createStaff } from '../../../test/userFixtures.js';
 import { buildVisitorInput, createVisitor } from '../../../test/visitorFixtures.js';
+import { releasePassCodes } from './visitorService.js';
 
 vi.mock('node:crypto', async (importOriginal) => {
   const crypto = await importOriginal();
@@ -11,6 +13,10 @@ vi.mock('node:crypto', async (importOriginal) => {
 });
 
 setUpTestServer();
+
+beforeEach(() => {
+  randomInt.mockReset();
+});
 
 const LATEST_START = addHours(NOW, 30 * 24);
 
@@ -91,7 +97,7 @@ describe('GET /visitors', () => {
 
   it('pages through equal windowStart values without a gap', async () => {
     const resident = await createResident();
-    const visitors = await Promise.all([1, 2, 3].map(() => createVisitor(resident)));
+    const visitors = await runConcurrently(3, () => createVisitor(resident));
 
     const firstPage = await resident.client.get('/visitors', { limit: 2 });
     const secondPage = await resident.client.get('/visitors', {
@@ -138,7 +144,8 @@ describe('PATCH /visitors/:id', () => {
   });
 
   it('returns 409 after check-in', async () => {
-    const [resident, staff] = [await createResident(), await createStaff()];
+    const resident = await createResident();
+    const staff = await createStaff();
     const visitor = await createVisitor(resident);
     await staff.client.post(`/visitors/${visitor.id}/check-in`);
 
@@ -166,5 +173,22 @@ describe('POST /visitors/:id/cancel', () => {
     const response = await staff.client.post(`/visitors/${visitor.id}/cancel`);
 
     expect(response.status).toBe(403);
+  });
+});
+
+describe('releasePassCodes', () => {
+  it.each([
+    { hours: 47, expectedCode: '222222' },
+    { hours: 49, expectedCode: '111111' },
+  ])('gives out $expectedCode $hours hours after pass 111111 ended', async ({ hours, expectedCode }) => {
+    const resident = await createResident();
+    randomInt.mockReturnValueOnce(111111).mockReturnValueOnce(111111).mockReturnValueOnce(222222);
+    const { windowEnd } = await createVisitor(resident);
+    setClock(addHours(windowEnd, hours));
+
+    await releasePassCodes(getContext());
+
+    const visitor = await createVisitor(resident, { windowEnd: LATEST_START });
+    expect(visitor.passCode).toBe(expectedCode);
   });
 });

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { submitMessage } from '@fanlight/server/src/domains/conversations/messageService.js';
 import { subMinutes } from 'date-fns';
-
-const MINUTES_PER_DAY = 24 * 60;
+import { minutesInDay } from 'date-fns/constants';
 
 // A message is `[sender, ageMinutes, text]`. The first member starts the conversation.
 // Members listed in `unreadBy` have read only up to their own last message.
@@ -10,27 +9,27 @@ const CONVERSATIONS = [
   {
     members: ['maya', 'ruth'],
     messages: [
-      ['maya', 5 * MINUTES_PER_DAY + 40, 'Hi Ruth, I’m going to the pharmacy later. Need anything?'],
-      ['ruth', 5 * MINUTES_PER_DAY + 12, 'How kind. Just my prescription, it is already paid for.'],
-      ['maya', 5 * MINUTES_PER_DAY + 9, 'No problem, I’ll knock when I’m back.'],
+      ['maya', 5 * minutesInDay + 40, 'Hi Ruth, I’m going to the pharmacy later. Need anything?'],
+      ['ruth', 5 * minutesInDay + 12, 'How kind. Just my prescription, it is already paid for.'],
+      ['maya', 5 * minutesInDay + 9, 'No problem, I’ll knock when I’m back.'],
     ],
   },
   {
     members: ['omar', 'maya'],
     listingTitle: 'Espresso machine',
     messages: [
-      ['omar', 2 * MINUTES_PER_DAY + 30, 'Does the steam wand work well?'],
-      ['maya', 2 * MINUTES_PER_DAY + 24, 'It does. Come up for a flat white and judge for yourself.'],
-      ['omar', 2 * MINUTES_PER_DAY + 20, 'Deal. I’ll come by this week.'],
+      ['omar', 2 * minutesInDay + 30, 'Does the steam wand work well?'],
+      ['maya', 2 * minutesInDay + 24, 'It does. Come up for a flat white and judge for yourself.'],
+      ['omar', 2 * minutesInDay + 20, 'Deal. I’ll come by this week.'],
     ],
   },
   {
     members: ['priya', 'maya', 'sam', 'theo', 'amara'],
     name: 'Roof garden crew',
     messages: [
-      ['priya', MINUTES_PER_DAY + 20, 'Management said yes to two more planters!'],
-      ['theo', MINUTES_PER_DAY + 16, 'Great news. I vote for tomatoes.'],
-      ['maya', MINUTES_PER_DAY + 12, 'One for tomatoes, one for herbs?'],
+      ['priya', minutesInDay + 20, 'Management said yes to two more planters!'],
+      ['theo', minutesInDay + 16, 'Great news. I vote for tomatoes.'],
+      ['maya', minutesInDay + 12, 'One for tomatoes, one for herbs?'],
       ['amara', 190, 'I can borrow a car next weekend.'],
       ['amara', 189, 'How much soil do we need?'],
       ['sam', 184, 'Six bags should do it. I’ll help carry.'],

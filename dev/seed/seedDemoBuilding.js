@@ -1,8 +1,8 @@
-import { TZDate } from '@date-fns/tz';
+import { getCalendarDate } from '@fanlight/contracts/buildingTime';
+import { addCalendarDays, getZonedInstant } from '@fanlight/contracts/calendarDates';
 import { createServer } from '@fanlight/server/src/createServer.js';
 import { createPool } from '@fanlight/server/src/db/pool.js';
 import { createLogger } from '@fanlight/server/src/logger.js';
-import { addDays, set } from 'date-fns';
 import { createStandInPaymentGateway } from '../server/standInPaymentGateway.js';
 import { createDemoClient } from './demoClient.js';
 import { seedAmenities } from './seedAmenities.js';
@@ -62,9 +62,8 @@ export async function seedDemoBuilding({ config, now }) {
     },
     /** Returns the instant of `time` (`HH:mm`) in the building, `dayOffset` days from today. */
     getLocalTime(dayOffset, time) {
-      const [hours, minutes] = time.split(':').map(Number);
-      const day = addDays(new TZDate(now, DEMO_TIME_ZONE), dayOffset);
-      return new Date(set(day, { hours, minutes, seconds: 0, milliseconds: 0 }).getTime());
+      const date = addCalendarDays(getCalendarDate(now, DEMO_TIME_ZONE), dayOffset);
+      return getZonedInstant(date, time, DEMO_TIME_ZONE);
     },
   };
 

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subHours } from 'date-fns';
 
 // `collector` is a person key, and `collectorName` is someone without an account.
 const PACKAGES = [
@@ -23,13 +23,13 @@ const PACKAGES = [
 
 export async function seedPackages({ now, people, requestAs, setClock, uploadIllustration }) {
   for (const { recipient, carrier, storageLocation, illustration, ageHours, ...collection } of PACKAGES) {
-    setClock(subMinutes(now, ageHours * 60));
+    setClock(subHours(now, ageHours));
     const photoId = illustration && (await uploadIllustration('grace', illustration));
     const { unitId } = people[recipient];
     const parcel = await requestAs('grace', 'POST /packages', { unitId, carrier, storageLocation, photoId });
 
     if (collection.collectedAgeHours) {
-      setClock(subMinutes(now, collection.collectedAgeHours * 60));
+      setClock(subHours(now, collection.collectedAgeHours));
       await requestAs('luis', `POST /packages/${parcel.id}/collect`, {
         collectorId: people[collection.collector]?.id,
         collectorName: collection.collectorName,

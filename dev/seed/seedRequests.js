@@ -1,6 +1,4 @@
-import { addMinutes, subMinutes } from 'date-fns';
-
-const MINUTES_PER_HOUR = 60;
+import { addHours, subHours } from 'date-fns';
 
 // Oldest first, so that numbers follow the dates. A step's `afterHours` counts from the request's creation.
 const REQUESTS = [
@@ -94,14 +92,14 @@ const REQUESTS = [
 
 export async function seedRequests({ now, people, requestAs, setClock, uploadIllustration }) {
   for (const { resident, filedBy = resident, ageHours, illustrations = [], input, steps = [] } of REQUESTS) {
-    const createdAt = subMinutes(now, ageHours * MINUTES_PER_HOUR);
+    const createdAt = subHours(now, ageHours);
     setClock(createdAt);
     const photoIds = await Promise.all(illustrations.map((name) => uploadIllustration(filedBy, name)));
     const body = { entryAllowed: true, residentId: people[resident].id, photoIds, ...input };
     const { id } = await requestAs(filedBy, 'POST /requests', body);
 
     for (const { afterHours, actor, status, text } of steps) {
-      setClock(addMinutes(createdAt, afterHours * MINUTES_PER_HOUR));
+      setClock(addHours(createdAt, afterHours));
       if (status) {
         await requestAs(actor, `POST /requests/${id}/status`, { status });
       } else {

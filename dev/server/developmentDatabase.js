@@ -31,13 +31,21 @@ async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
+/** Omits the password. A URL that cannot be parsed is not printed, because its password cannot be located. */
+function formatAddress(databaseUrl) {
+  if (!URL.canParse(databaseUrl)) {
+    return 'DATABASE_URL (percent-encode any / # or ? in its password)';
+  }
+  const { username, host, pathname } = new URL(databaseUrl);
+  return `${username}@${host}${pathname}`;
+}
+
 export async function ensureDatabaseExists(databaseUrl) {
   try {
     await createDatabaseIfMissing(databaseUrl);
   } catch (error) {
-    const { username, host, pathname } = new URL(databaseUrl);
     throw new SetupError(
-      `Cannot open PostgreSQL at ${username}@${host}${pathname}: ${error.message || error.code}\n` +
+      `Cannot open PostgreSQL at ${formatAddress(databaseUrl)}: ${error.message || error.code}\n` +
         'Start PostgreSQL, or set DATABASE_URL to a role that can create databases:\n' +
         '  DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/fanlight_dev npm run dev',
     );

@@ -10,6 +10,7 @@ import { buildCredential } from './test/keyCardFixtures';
 import { fillField, pressButton, TOKENS } from './test/renderApp';
 import { RESIDENT } from './test/userFixtures';
 
+jest.mock('@react-native-community/datetimepicker', () => 'NativePicker');
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn(), unregisterTaskAsync: jest.fn() }));

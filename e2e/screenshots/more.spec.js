@@ -29,10 +29,14 @@ test('More and the console for a manager', async ({ openApp }) => {
   await captureScreen(page, 'more/console-scrolled', { readyText: 'Audit log' });
 });
 
-test('profile and password forms', async ({ openApp }) => {
+test('profile form', async ({ openApp }) => {
   const page = await openApp('maya');
   await openScreen(page, 'EditProfile');
   await captureScreen(page, 'more/edit-profile', { readyText: 'Show my unit', includeNarrow: true });
+});
+
+test('password form', async ({ openApp }) => {
+  const page = await openApp('maya');
   await openScreen(page, 'Password');
   await captureScreen(page, 'more/password', { readyText: 'Save password' });
   await pressButton(page, 'Save password');

@@ -8,3 +8,8 @@ export function openLink(url) {
 export function callPhoneNumber(phoneNumber) {
   return openLink(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`);
 }
+
+/** Users type their own address, so it is encoded: a `?` in it would otherwise add headers to the draft. */
+export function startEmail(address) {
+  return openLink(`mailto:${encodeURIComponent(address).replace('%40', '@')}`);
+}

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { colors, radii, sizes, spacing } from '../../styles/tokens';
+import { colors, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { BackButton } from '../BackButton';
 import { BrandBand } from './BrandBand';
@@ -84,7 +84,7 @@ export function BandScreen({ overline, title, action, topCards, isTabRoot = fals
         <TitleBand overline={overline} title={title} action={action} hasBackButton={!isTabRoot} />
         <View style={styles.cards}>
           {topCards}
-          <OfflineBanner style={styles.offlineBanner} />
+          <OfflineBanner isInset />
           {children}
         </View>
       </ScrollView>
@@ -125,5 +125,4 @@ const styles = StyleSheet.create({
   indentedBand: { paddingLeft: spacing.lg + sizes.touchTarget + spacing.md },
   titles: { flex: 1 },
   cards: { flexGrow: 1, gap: spacing.md, marginTop: -BAND_OVERLAP, padding: spacing.lg, paddingTop: 0 },
-  offlineBanner: { borderRadius: radii.control },
 });

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
+import { BackButton } from '../BackButton';
 import { IconButton } from '../IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenFrame } from './ScreenFrame';
@@ -23,7 +23,6 @@ export function HeroScreen({
   onRefresh,
   children,
 }) {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const collapseOffset = heroHeight - sizes.button - radii.sheet;
@@ -37,13 +36,7 @@ export function HeroScreen({
           isCollapsed && styles.collapsedHeader,
         ]}
       >
-        <IconButton
-          icon="chevron-left"
-          iconSize={28}
-          label="Back"
-          fill={colors.surface}
-          onPress={navigation.goBack}
-        />
+        <BackButton />
         {isCollapsed && (
           <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
@@ -60,7 +53,7 @@ export function HeroScreen({
       >
         <View style={[styles.hero, { height: heroHeight + insets.top }]}>{hero}</View>
         <View style={styles.body}>
-          <OfflineBanner hint={offlineHint} style={styles.offlineBanner} />
+          <OfflineBanner hint={offlineHint} isInset />
           {children}
         </View>
       </ScrollContent>
@@ -86,7 +79,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   scrollContent: { gap: 0, paddingTop: 0, paddingHorizontal: 0 },
   hero: { backgroundColor: colors.authHeaderBackground, overflow: 'hidden' },
-  offlineBanner: { borderRadius: radii.control },
   body: {
     gap: spacing.md,
     marginTop: -radii.sheet,

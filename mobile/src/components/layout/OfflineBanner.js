@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../hooks/useAppContext';
-import { colors, spacing } from '../../styles/tokens';
+import { colors, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
-export function OfflineBanner({ hint = 'Showing what was last saved', style }) {
+/** `isInset` is for a banner inside the screen margin, among cards. */
+export function OfflineBanner({ hint = 'Showing what was last saved', isInset = false }) {
   if (!useIsOffline()) {
     return null;
   }
   return (
-    <View aria-live="polite" style={[styles.banner, style]}>
+    <View aria-live="polite" style={[styles.banner, isInset && styles.insetBanner]}>
       <Icon name="cloud-off-outline" size={16} color={colors.inverseText} />
       <AppText variant="captionStrong" color={colors.inverseText}>
         Offline
@@ -31,5 +32,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     backgroundColor: colors.offlineBanner,
   },
+  insetBanner: { borderRadius: radii.control },
   hint: { flexShrink: 1 },
 });

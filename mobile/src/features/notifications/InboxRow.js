@@ -3,10 +3,12 @@ import { useDispatch } from 'react-redux';
 import { AppText, Caption } from '../../components/AppText';
 import { IconCircle } from '../../components/IconCircle';
 import { PressArea } from '../../components/PressArea';
+import { StatusPill } from '../../components/StatusPill';
 import { useBuilding } from '../../hooks/useAppContext';
 import { colors, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/textFormat';
 import { formatClockTime } from '../../utils/timeFormat';
+import { URGENT_PILL } from '../updates/updateLabels';
 import { openNotification } from './notificationThunks';
 import { UnreadMark } from './UnreadMark';
 
@@ -22,15 +24,18 @@ const ICONS_BY_CATEGORY = {
   visitors: { icon: 'account-check-outline', tone: 'success' },
 };
 
+const URGENT_ICON = { icon: 'alert-outline', tone: 'danger' };
+
 export function InboxRow({ notification }) {
   const dispatch = useDispatch();
   const { timeZone } = useBuilding();
   const isUnread = !notification.readAt;
+  const iconProps = notification.urgent ? URGENT_ICON : ICONS_BY_CATEGORY[notification.category];
 
   return (
     <PressArea onPress={() => dispatch(openNotification(notification))} style={styles.row}>
       <UnreadMark isUnread={isUnread}>
-        <IconCircle icon="bell-outline" {...ICONS_BY_CATEGORY[notification.category]} />
+        <IconCircle icon="bell-outline" {...iconProps} />
       </UnreadMark>
       <View style={styles.text}>
         <AppText variant={isUnread ? 'bodyStrong' : 'body'} numberOfLines={2}>
@@ -38,9 +43,12 @@ export function InboxRow({ notification }) {
         </AppText>
         {/* Without a record to open, this row is the only place to read the text. */}
         <Caption numberOfLines={notification.targetType ? 2 : undefined}>{notification.body}</Caption>
-        <AppText variant="label" color={isUnread ? colors.primary : colors.secondaryText} style={styles.time}>
-          {joinDetails(isUnread && 'New', formatClockTime(notification.createdAt, timeZone))}
-        </AppText>
+        <View style={styles.footer}>
+          <AppText variant="label" color={isUnread ? colors.primary : colors.secondaryText}>
+            {joinDetails(isUnread && 'New', formatClockTime(notification.createdAt, timeZone))}
+          </AppText>
+          {notification.urgent && <StatusPill {...URGENT_PILL} />}
+        </View>
       </View>
     </PressArea>
   );
@@ -49,5 +57,11 @@ export function InboxRow({ notification }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1 },
-  time: { marginTop: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
 });

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { PressArea } from '../../components/PressArea';
+import { SelectionMark } from '../../components/SelectionMark';
 import { useBuilding } from '../../hooks/useAppContext';
 import { colors, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/textFormat';
@@ -28,11 +28,7 @@ export function ApprovalCard({ user, isSelected, hasButtons, onToggle }) {
           <Caption>{joinDetails(formatUnit(user.unitLabel), formatAge(user.createdAt, timeZone))}</Caption>
           <Caption>{user.email}</Caption>
         </View>
-        <Icon
-          name={isSelected ? 'check-circle' : 'checkbox-blank-circle-outline'}
-          size={26}
-          color={isSelected ? colors.primary : colors.icon}
-        />
+        <SelectionMark isSelected={isSelected} />
       </PressArea>
       <UnitOccupancyNotice user={user} />
       {hasButtons && <ApprovalButtons key={user.id} user={user} isCompact />}

@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
-import { callPhoneNumber } from '../../components/links';
+import { callPhoneNumber, startEmail } from '../../components/links';
 import { Panel } from '../../components/Panel';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { StatusPill } from '../../components/StatusPill';
 import { spacing } from '../../styles/tokens';
 import { AccountFacts } from '../accounts/AccountFacts';
-import { startEmail } from './startEmail';
 import { getAccountPill } from './userLabels';
 
 function ContactButton(buttonProps) {

@@ -1,9 +1,8 @@
 import { IconCircle } from '../../components/IconCircle';
 import { ItemRow } from '../../components/ItemRow';
-import { callPhoneNumber } from '../../components/links';
+import { callPhoneNumber, startEmail } from '../../components/links';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { joinDetails } from '../../utils/textFormat';
-import { startEmail } from './startEmail';
 
 /** A tap calls the resident, or starts an email when there is no phone number. */
 export function ResidentContactRow({ resident }) {

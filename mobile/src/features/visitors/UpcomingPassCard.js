@@ -22,7 +22,7 @@ export function UpcomingPassCard({ visitor }) {
         <PassQrCode passCode={visitor.passCode} size={84} />
         <View accessible style={styles.code}>
           <Caption>Pass code</Caption>
-          <AppText variant="display" adjustsFontSizeToFit numberOfLines={1}>
+          <AppText variant="display" adjustsFontSizeToFit numberOfLines={1} style={styles.digits}>
             {formatPassCode(visitor.passCode)}
           </AppText>
         </View>
@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
   // The negative margin offsets the QR code's quiet zone.
   codeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: -spacing.md },
   code: { flex: 1 },
+  digits: { letterSpacing: 1 },
   note: { marginBottom: spacing.md },
 });

@@ -12,7 +12,7 @@ import { sessionApi } from '../../features/session/sessionApi';
 import { selectRejectedUser, useCurrentUser } from '../../features/session/sessionSlice';
 import { useBuilding } from '../../hooks/useAppContext';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
-import { radii, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 
 // A pending account cannot open a socket.
 const POLLING_INTERVAL_MS = 5000;
@@ -27,7 +27,7 @@ function PendingSignUp({ navigation }) {
 
   return (
     <AuthLayout title="Waiting for approval" subtitle={`Management at ${building.name} has your sign-up.`}>
-      <OfflineBanner hint="We will check when you reconnect" style={styles.offlineBanner} />
+      <OfflineBanner hint="We will check when you reconnect" isInset />
       <StepList steps={listPendingSteps(user)} />
       <View style={styles.actions}>
         {building.deskPhone && <CallDeskButton deskPhone={building.deskPhone} />}
@@ -67,7 +67,6 @@ export function WaitingScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  offlineBanner: { borderRadius: radii.control },
   actions: { marginTop: 'auto', gap: spacing.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xxl },
 });

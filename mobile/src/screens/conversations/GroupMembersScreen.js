@@ -1,14 +1,13 @@
 import { GROUP_FULL_MESSAGE, MAX_GROUP_SIZE } from '@fanlight/contracts/conversations';
 import { useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
+import { SelectionMark } from '../../components/SelectionMark';
 import { useAddGroupMembersMutation } from '../../features/conversations/conversationApi';
 import { NeighborPicker } from '../../features/conversations/NeighborPicker';
 import { NeighborRow } from '../../features/conversations/NeighborRow';
 import { SelectedPeople } from '../../features/conversations/SelectedPeople';
 import { useAction } from '../../hooks/useAction';
-import { colors } from '../../styles/tokens';
 
 function includesPerson(people, person) {
   return people.some(({ id }) => id === person.id);
@@ -23,13 +22,7 @@ function CandidateRow({ person, isMember, isSelected, onToggle }) {
       person={person}
       role="checkbox"
       aria-checked={isSelected}
-      trailing={
-        <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          size={24}
-          color={isSelected ? colors.primary : colors.icon}
-        />
-      }
+      trailing={<SelectionMark isSelected={isSelected} />}
       onPress={() => onToggle(person)}
     />
   );

@@ -32,6 +32,14 @@ describe('InboxScreen', () => {
     expect(await screen.findByText(PASS_CODE_TEXT)).toBeVisible();
   });
 
+  it('labels an urgent notification', async () => {
+    const routes = { 'GET /notifications': buildPage([buildNotification({ urgent: true })]) };
+
+    await renderApp({ screenName: 'Inbox', routes });
+
+    expect(await screen.findByText('Urgent')).toBeVisible();
+  });
+
   it('marks a pressed row read', async () => {
     const { backend } = await renderApp({ screenName: 'Inbox', routes: ROUTES });
 

@@ -71,6 +71,9 @@ export function createSnapshotCache() {
 
     deleteSnapshot: (key) => deleteRow(`${userPrefix}${key}`),
 
+    /** Unlike `clearSnapshots`, it keeps the user, so later responses are stored again. */
+    deleteAllSnapshots: () => [...rows.keys()].forEach(deleteRow),
+
     async clearSnapshots() {
       userPrefix = null;
       rows.clear();

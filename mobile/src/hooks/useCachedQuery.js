@@ -9,7 +9,8 @@ function useSnapshot(endpoint, argument, { liveData, error }) {
   const { snapshotCache } = useServices();
   const key = defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs: argument });
   const isUnavailable = isUnavailableRecordError(error);
-  const isSearch = Boolean(argument?.search);
+  // A string argument, such as an id, has a `search` method.
+  const isSearch = typeof argument?.search === 'string' && argument.search !== '';
 
   useEffect(() => {
     if (isUnavailable) {

@@ -1,4 +1,5 @@
 import { captureException } from '@sentry/react-native';
+import { array, object, string } from 'yup';
 import { combineCleanups } from '../../utils/listeners';
 import { parseStoredJson } from '../../utils/storedJson';
 import { watchSelector } from '../../utils/watchSelector';
@@ -7,6 +8,11 @@ import { keyCardApi } from './keyCardApi';
 import { resetKeyCard, restoreCredential, selectCredential, selectIsCardRevoked } from './keyCardSlice';
 
 export const CREDENTIAL_STORAGE_KEY = 'keyCard.credential';
+
+const storedValueSchema = object({
+  userId: string().required(),
+  credential: object({ expiresAt: string().required(), hourKeys: array(string()).required() }).required(),
+}).strict();
 
 function getCurrentUserId(store) {
   return selectCurrentUser(store.getState())?.id;
@@ -19,7 +25,8 @@ async function loadCredential({ store, deviceAdapters }) {
   } catch (error) {
     captureException(error);
   }
-  const isOwnCredential = storedValue !== null && storedValue.userId === getCurrentUserId(store);
+  const isOwnCredential =
+    storedValueSchema.isValidSync(storedValue) && storedValue.userId === getCurrentUserId(store);
   store.dispatch(restoreCredential(isOwnCredential ? storedValue.credential : null));
 }
 

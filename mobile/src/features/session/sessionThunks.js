@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { captureException } from '@sentry/react-native';
+import { object, string } from 'yup';
 import { baseApi } from '../../api/baseApi';
 import { parseStoredJson } from '../../utils/storedJson';
 import {
@@ -13,6 +14,15 @@ import {
 
 export const USER_STORAGE_KEY = 'session.user';
 
+// The fields without which the first screen cannot render.
+const storedUserSchema = object({
+  id: string().required(),
+  name: string().required(),
+  role: string().required(),
+  status: string().required(),
+  building: object({ timeZone: string().required(), currency: string().required() }).required(),
+}).strict();
+
 function storeUser(user) {
   return AsyncStorage.setItem(USER_STORAGE_KEY, JSON.stringify(user));
 }
@@ -23,7 +33,8 @@ export function clearStoredUser() {
 
 async function readStoredUser({ tokenStore }) {
   const user = parseStoredJson(await AsyncStorage.getItem(USER_STORAGE_KEY));
-  return (await tokenStore.loadTokens()) && user;
+  const tokens = await tokenStore.loadTokens();
+  return tokens && storedUserSchema.isValidSync(user) ? user : null;
 }
 
 /** Resumes the stored session with no request, so the app opens offline. */

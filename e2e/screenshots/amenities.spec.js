@@ -79,7 +79,7 @@ test('amenity form', async ({ openApp }) => {
   await fillField(page, 'Name', 'Sauna');
   await fillField(page, 'Capacity', '0');
   await fillField(page, 'Book ahead', '');
-  await pressButton(page, 'Create amenity');
+  await pressButton(page, 'Save amenity');
   await captureScreen(page, 'amenities/manager-form-errors', {
     readyText: 'Enter a number of days.',
     includeNarrow: true,

@@ -65,7 +65,7 @@ test('listing with no photo', async ({ openApp, backend }) => {
   await captureScreen(page, 'listings/listing-long', { readyText: 'Message seller', includeNarrow: true });
   await pressButton(page, 'Listing options');
   await pressButton(page, 'Hide listing');
-  await pressButton(page, 'Hide');
+  await pressButton(page, 'Yes, hide it');
   await captureScreen(page, 'listings/listing-under-review', { readyText: 'Messages are paused.' });
 });
 

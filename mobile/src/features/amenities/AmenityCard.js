@@ -1,3 +1,4 @@
+import { formatCost } from '../../utils/moneyFormat';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
@@ -5,7 +6,7 @@ import { Panel } from '../../components/Panel';
 import { StatusPill } from '../../components/StatusPill';
 import { useBuilding } from '../../hooks/useAppContext';
 import { radii, spacing } from '../../styles/tokens';
-import { formatFee, formatSchedule } from './amenityLabels';
+import { formatSchedule } from './amenityLabels';
 import { AmenityPicture } from './AmenityPicture';
 
 export function AmenityCard({ amenity }) {
@@ -25,7 +26,7 @@ export function AmenityCard({ amenity }) {
           <StatusPill label="Archived" />
         ) : (
           <StatusPill
-            label={formatFee(amenity.feeCents, currency)}
+            label={formatCost(amenity.feeCents, currency)}
             tone={amenity.feeCents === 0 ? 'success' : 'primary'}
           />
         )}

@@ -1,10 +1,11 @@
+import { formatCost } from '../../utils/moneyFormat';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { useBuilding } from '../../hooks/useAppContext';
 import { spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/textFormat';
-import { formatFee, formatSchedule } from './amenityLabels';
+import { formatSchedule } from './amenityLabels';
 import { AmenityPicture } from './AmenityPicture';
 import { AmenityRules } from './AmenityRules';
 
@@ -23,7 +24,7 @@ export function AmenityHero({ amenity, children, ...screenProps }) {
         <AppText role="heading" variant="display">
           {amenity.name}
         </AppText>
-        <Caption>{joinDetails(formatSchedule(amenity), formatFee(amenity.feeCents, currency))}</Caption>
+        <Caption>{joinDetails(formatSchedule(amenity), formatCost(amenity.feeCents, currency))}</Caption>
       </View>
       <AmenityRules amenity={amenity} />
       {children}

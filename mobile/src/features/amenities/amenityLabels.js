@@ -27,10 +27,6 @@ export function formatSchedule({ openTime, closeTime, slotMinutes }) {
   );
 }
 
-export function formatFee(feeCents, currency) {
-  return feeCents === 0 ? 'Free' : formatMoney(feeCents, currency);
-}
-
 export function formatCancelPolicy({ cancelHours }) {
   return cancelHours === 0
     ? 'Free until your booking starts'

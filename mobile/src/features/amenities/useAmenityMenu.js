@@ -1,3 +1,4 @@
+import { useActionMenu } from '../../components/sheets/useActionMenu';
 import { useNavigation } from '@react-navigation/native';
 import { useSheets } from '../../components/sheets/SheetProvider';
 import { announceSuccess } from '../../components/toasts';
@@ -6,34 +7,11 @@ import { useBuilding } from '../../hooks/useAppContext';
 import { useArchiveAmenityMutation, useLazyListAffectedBookingsQuery } from './amenityApi';
 import { describeAffectedBookings } from './amenityLabels';
 
-const MENU_OPTIONS = [
-  {
-    value: 'edit',
-    label: 'Edit details',
-    description: 'Picture, rules, hours and fee',
-    icon: 'pencil-outline',
-  },
-  {
-    value: 'close',
-    label: 'Close for a period',
-    description: 'For repairs, cleaning or an event',
-    icon: 'calendar-lock-outline',
-    tone: 'warning',
-  },
-  {
-    value: 'archive',
-    label: 'Archive',
-    description: 'Hide it from residents',
-    icon: 'archive-outline',
-    tone: 'danger',
-  },
-];
-
 /** Returns the function that opens a manager's actions for `amenity`. */
 export function useAmenityMenu(amenity) {
   const navigation = useNavigation();
   const { currency } = useBuilding();
-  const { chooseOption, confirmAction } = useSheets();
+  const { confirmAction } = useSheets();
   const [listAffectedBookings] = useLazyListAffectedBookingsQuery();
   const [archiveAmenity] = useArchiveAmenityMutation();
 
@@ -51,14 +29,26 @@ export function useAmenityMenu(amenity) {
     }
   });
 
-  return async function openMenu() {
-    const choice = await chooseOption({ title: amenity.name, options: MENU_OPTIONS });
-    if (choice === 'edit') {
-      navigation.navigate('AmenityForm', { amenity });
-    } else if (choice === 'close') {
-      navigation.navigate('AmenityClosure', { amenity });
-    } else if (choice === 'archive') {
-      await confirmAndArchive();
-    }
-  };
+  return useActionMenu(amenity.name, [
+    {
+      label: 'Edit details',
+      description: 'Picture, rules, hours and fee',
+      icon: 'pencil-outline',
+      onSelect: () => navigation.navigate('AmenityForm', { amenity }),
+    },
+    {
+      label: 'Close for a period',
+      description: 'For repairs, cleaning or an event',
+      icon: 'calendar-lock-outline',
+      tone: 'warning',
+      onSelect: () => navigation.navigate('AmenityClosure', { amenity }),
+    },
+    {
+      label: 'Archive',
+      description: 'Hide it from residents',
+      icon: 'archive-outline',
+      tone: 'danger',
+      onSelect: confirmAndArchive,
+    },
+  ]);
 }

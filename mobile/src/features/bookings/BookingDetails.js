@@ -1,3 +1,4 @@
+import { formatCost } from '../../utils/moneyFormat';
 import { useNavigation } from '@react-navigation/native';
 import { isPast } from 'date-fns';
 import { ItemRow } from '../../components/ItemRow';
@@ -5,7 +6,7 @@ import { PersonAvatar } from '../../components/PersonAvatar';
 import { RowGroup } from '../../components/RowGroup';
 import { useBuilding } from '../../hooks/useAppContext';
 import { formatDayAndTime } from '../../utils/timeFormat';
-import { formatFee, SCENE_DETAILS } from '../amenities/amenityLabels';
+import { SCENE_DETAILS } from '../amenities/amenityLabels';
 import { formatUnit } from '../people/peopleLabels';
 import { formatBookedDayAndHours, getBookingPhase, REFUND_PILLS } from './bookingLabels';
 
@@ -44,7 +45,7 @@ export function BookingDetails({ booking, isOwner }) {
       {booking.feeCents > 0 && (
         <ItemRow
           icon="receipt-text-outline"
-          title={formatFee(booking.feeCents, currency)}
+          title={formatCost(booking.feeCents, currency)}
           {...describePayment(booking)}
         />
       )}

@@ -1,10 +1,11 @@
+import { FractionBar } from '../../components/FractionBar';
 import { PAYMENT_HOLD_MINUTES } from '@fanlight/contracts/bookings';
 import { differenceInSeconds } from 'date-fns';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { colors, radii, spacing } from '../../styles/tokens';
+import { colors, spacing } from '../../styles/tokens';
 
 const HOLD_SECONDS = PAYMENT_HOLD_MINUTES * 60;
 const TICK_INTERVAL_MS = 1000;
@@ -34,9 +35,7 @@ export function HoldCountdown({ expiresAt, onRefresh }) {
           {`${Math.floor(remainingSeconds / 60)}:${String(remainingSeconds % 60).padStart(2, '0')}`}
         </AppText>
       </View>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${(remainingSeconds / HOLD_SECONDS) * 100}%` }]} />
-      </View>
+      <FractionBar value={remainingSeconds} total={HOLD_SECONDS} />
     </View>
   );
 }
@@ -46,6 +45,4 @@ const styles = StyleSheet.create({
   labels: { flexDirection: 'row', alignItems: 'baseline' },
   caption: { flex: 1 },
   digits: { fontVariant: ['tabular-nums'] },
-  track: { borderRadius: radii.pill, backgroundColor: colors.neutralFill },
-  bar: { height: 6, borderRadius: radii.pill, backgroundColor: colors.brand },
 });

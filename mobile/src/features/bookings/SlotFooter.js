@@ -1,15 +1,13 @@
+import { ActionSummary } from '../../components/layout/ActionSummary';
+import { formatCost } from '../../utils/moneyFormat';
 import { getCancelDeadline } from '@fanlight/contracts/bookings';
 import { useNavigation } from '@react-navigation/native';
 import { isAfter } from 'date-fns';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useBuilding } from '../../hooks/useAppContext';
-import { spacing } from '../../styles/tokens';
 import { formatDayAndTimeInSentence } from '../../utils/timeFormat';
-import { formatFee } from '../amenities/amenityLabels';
 import { useBookSlotMutation } from './bookingApi';
 import { formatBookedDayAndHours } from './bookingLabels';
 
@@ -42,25 +40,17 @@ export function SlotFooter({ amenity, slot, restriction, now }) {
   return (
     <>
       {slot && <CancelDeadlineNotice deadline={getCancelDeadline(amenity, slot.start)} now={now} />}
-      <View style={styles.row}>
-        <View style={styles.summary}>
-          <AppText variant="title">{formatFee(amenity.feeCents, currency)}</AppText>
-          <Caption>{slot ? formatBookedDayAndHours(slot, timeZone) : 'Choose a start time'}</Caption>
-        </View>
+      <ActionSummary
+        title={formatCost(amenity.feeCents, currency)}
+        caption={slot ? formatBookedDayAndHours(slot, timeZone) : 'Choose a start time'}
+      >
         <Button
           label={amenity.feeCents === 0 ? 'Book now' : 'Book and pay'}
           disabled={!slot}
           isBusy={isBooking}
           onPress={confirmSlot}
-          style={styles.button}
         />
-      </View>
+      </ActionSummary>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1 },
-  button: { minWidth: '45%', maxWidth: '55%' },
-});

@@ -1,16 +1,15 @@
+import { formatCost } from '../../utils/moneyFormat';
+import { useBuilding } from '../../hooks/useAppContext';
+import { ActionSummary } from '../../components/layout/ActionSummary';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
-import { spacing } from '../../styles/tokens';
 import { useStartConversationMutation } from '../conversations/conversationApi';
 import { useCurrentUser } from '../session/sessionSlice';
 import { listingApi, useMarkListingSoldMutation, useRelistListingMutation } from './listingApi';
-import { CONDITION_LABELS } from './listingLabels';
-import { ListingPrice } from './ListingPrice';
+import { CONDITION_LABELS, getPriceColor } from './listingLabels';
 
 function MessageSellerButton({ listing }) {
   const navigation = useNavigation();
@@ -66,21 +65,14 @@ function MainAction({ listing }) {
 }
 
 export function ListingFooter({ listing }) {
+  const { currency } = useBuilding();
   return (
-    <View style={styles.row}>
-      <View style={styles.price}>
-        <ListingPrice listing={listing} variant="title" />
-        <Caption>{CONDITION_LABELS[listing.condition]}</Caption>
-      </View>
-      <View style={styles.action}>
-        <MainAction listing={listing} />
-      </View>
-    </View>
+    <ActionSummary
+      title={formatCost(listing.priceCents, currency)}
+      titleColor={getPriceColor(listing)}
+      caption={CONDITION_LABELS[listing.condition]}
+    >
+      <MainAction listing={listing} />
+    </ActionSummary>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  price: { minWidth: '28%' },
-  action: { flex: 1 },
-});

@@ -1,3 +1,4 @@
+import { formatCost } from '../../utils/moneyFormat';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { ItemRow } from '../../components/ItemRow';
@@ -5,7 +6,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { useBuilding } from '../../hooks/useAppContext';
 import { radii } from '../../styles/tokens';
 import { joinDetails } from '../../utils/textFormat';
-import { CONDITION_LABELS, formatListingPrice, getListingStatusPill } from './listingLabels';
+import { CONDITION_LABELS, getListingStatusPill } from './listingLabels';
 import { ListingThumbnail } from './ListingThumbnail';
 
 /** A card that opens `listing`, which is `{ id, title, priceCents, condition, status, thumbnailUrl }`. */
@@ -20,7 +21,7 @@ export function ListingSummaryRow({ listing }) {
         leading={<ListingThumbnail url={listing.thumbnailUrl} style={styles.thumbnail} />}
         title={listing.title}
         subtitle={joinDetails(
-          formatListingPrice(listing.priceCents, currency),
+          formatCost(listing.priceCents, currency),
           CONDITION_LABELS[listing.condition],
         )}
         status={getListingStatusPill(listing)}

@@ -1,3 +1,4 @@
+import { formatCost } from '../../utils/moneyFormat';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
@@ -7,20 +8,19 @@ import { useBuilding } from '../../hooks/useAppContext';
 import { radii, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/textFormat';
 import { formatAge } from '../../utils/timeFormat';
-import { CONDITION_LABELS, getListingStatusPill } from './listingLabels';
-import { ListingPrice } from './ListingPrice';
+import { CONDITION_LABELS, getListingStatusPill, getPriceColor } from './listingLabels';
 import { ListingThumbnail } from './ListingThumbnail';
 
 export function ListingTile({ listing }) {
   const navigation = useNavigation();
-  const { timeZone } = useBuilding();
+  const { currency, timeZone } = useBuilding();
   const statusPill = getListingStatusPill(listing);
 
   return (
     <Panel onPress={() => navigation.navigate('Listing', { id: listing.id })} style={styles.tile}>
       <ListingThumbnail url={listing.thumbnailUrls[0]} style={styles.thumbnail} />
       <View style={styles.details}>
-        <ListingPrice listing={listing} variant="heading" />
+        <AppText variant="heading" color={getPriceColor(listing)}>{formatCost(listing.priceCents, currency)}</AppText>
         <AppText variant="control" numberOfLines={1}>
           {listing.title}
         </AppText>

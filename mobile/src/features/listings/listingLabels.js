@@ -1,4 +1,4 @@
-import { formatMoney } from '@fanlight/contracts/money';
+import { colors, tones } from '../../styles/tokens';
 
 export const CONDITION_LABELS = { new: 'New', like_new: 'Like new', used: 'Used' };
 
@@ -8,8 +8,11 @@ const PILLS_BY_STATUS = {
 };
 const UNDER_REVIEW_PILL = { label: 'Under review', tone: 'warning' };
 
-export function formatListingPrice(priceCents, currency) {
-  return priceCents === 0 ? 'Free' : formatMoney(priceCents, currency);
+export function getPriceColor({ status, priceCents }) {
+  if (status === 'sold') {
+    return colors.secondaryText;
+  }
+  return priceCents === 0 ? tones.success.text : colors.primary;
 }
 
 /** Returns StatusPill props, or null for a listing that is on sale. */

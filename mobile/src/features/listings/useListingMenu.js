@@ -1,13 +1,15 @@
+import { useModerationItem } from '../moderation/useModerationItem';
+import { useBlockItem } from '../blocks/useBlockItem';
+import { useActionMenu } from '../../components/sheets/useActionMenu';
 import { useNavigation } from '@react-navigation/native';
 import { useAction } from '../../hooks/useAction';
-import { useBlockItem, useContentMenu, useModerationItem } from '../moderation/contentMenu';
 import { useCurrentUser } from '../session/sessionSlice';
 import { useDeleteListingMutation } from './listingApi';
 
 const DELETE_CONFIRMATION = {
   title: 'Delete this listing?',
   message: 'You can still read your conversations about it. This cannot be undone.',
-  confirmLabel: 'Delete',
+  confirmLabel: 'Yes, delete it',
   cancelLabel: 'Keep listing',
   isDestructive: true,
 };
@@ -36,7 +38,7 @@ export function useListingMenu(listing) {
   const sellerItems = useSellerItems(listing);
   const moderationItem = useModerationItem({ ...listing, targetType: 'listing', author: listing.seller });
   const blockItem = useBlockItem(listing.seller);
-  return useContentMenu(
+  return useActionMenu(
     'Listing options',
     listing.sellerId === user.id ? sellerItems : [moderationItem, blockItem],
   );

@@ -1,3 +1,4 @@
+import { formatCost } from '../../utils/moneyFormat';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -7,7 +8,6 @@ import { PressArea } from '../../components/PressArea';
 import { useBuilding } from '../../hooks/useAppContext';
 import { colors, radii, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/textFormat';
-import { formatListingPrice } from '../listings/listingLabels';
 
 function ThumbnailStrip({ thumbnailUrls, urls }) {
   const [viewerIndex, setViewerIndex] = useState(null);
@@ -36,7 +36,7 @@ export function ReportedContent({ target }) {
     <View style={styles.content}>
       {target.targetType === 'listing' && (
         <AppText variant="bodyStrong">
-          {joinDetails(target.title, formatListingPrice(target.priceCents, currency))}
+          {joinDetails(target.title, formatCost(target.priceCents, currency))}
         </AppText>
       )}
       {target.text !== '' && <AppText>{target.text}</AppText>}

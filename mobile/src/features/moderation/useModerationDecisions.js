@@ -11,7 +11,7 @@ export function useModerationDecisions({ targetType, id, hidden, author }) {
     confirmation: {
       title: `Hide this ${targetType}?`,
       message: `${author.name} will see that it is under review. You can restore or remove it in Reports.`,
-      confirmLabel: 'Hide',
+      confirmLabel: 'Yes, hide it',
     },
   });
   const [restoreTarget, isRestoring] = useAction(() => sendDecision('restore'), {

@@ -1,87 +1,105 @@
-import { useController } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, Caption } from '../../components/AppText';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { Icon } from '../../components/Icon';
-import { Photo } from '../../components/photos/Photo';
 import { PressArea } from '../../components/PressArea';
-import { colors, radii, sizes, spacing } from '../../styles/tokens';
-import { CameraDeniedNotice, usePhotoPicker } from './usePhotoPicker';
+import { colors, radii, spacing, tones } from '../../styles/tokens';
+import { PhotoPrintsArtwork } from './PhotoPrintsArtwork';
+import { PhotoTiles } from './PhotoTiles';
+import { useFormPhotos } from './useFormPhotos';
+import { CameraDeniedNotice } from './usePhotoPicker';
 
-const TILE_SIZE = 88;
+const MAX_COLUMN_COUNT = 3;
 
-/** A list of up to `maxCount` photos in a form. Upload its value with `usePhotoUploader` on save. */
-export function PhotoField({ form, name = 'photos', label = 'Photos', maxCount }) {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const photos = field.value;
-  const { openPicker, isPicking, isDenied } = usePhotoPicker({
-    maxCount: maxCount - photos.length,
-    onPick: (newPhotos) => field.onChange([...photos, ...newPhotos]),
+function AddPhotoIcon({ isBusy }) {
+  return isBusy ? (
+    <ActivityIndicator aria-hidden color={colors.primary} />
+  ) : (
+    <Icon name="camera-plus-outline" color={colors.primary} />
+  );
+}
+
+function FirstPhotoButton({ hint, isBusy, onPress }) {
+  return (
+    <PressArea
+      aria-label="Add photo"
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={[styles.button, styles.firstPhotoButton]}
+    >
+      <PhotoPrintsArtwork />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={colors.primary}>
+          Add photo
+        </AppText>
+        <Caption color={tones.neutral.text}>{hint}</Caption>
+      </View>
+      <AddPhotoIcon isBusy={isBusy} />
+    </PressArea>
+  );
+}
+
+function NextPhotoButton({ isBusy, onPress }) {
+  return (
+    <PressArea aria-label="Add photo" onPress={onPress} style={[styles.button, styles.nextPhotoButton]}>
+      <AddPhotoIcon isBusy={isBusy} />
+      <AppText variant="label" color={colors.primary} maxFontSizeMultiplier={1.3}>
+        Add photo
+      </AppText>
+    </PressArea>
+  );
+}
+
+/**
+ * The form's `photos`, a list of up to `maxCount`. Upload it with `usePhotoUploader` on save.
+ * `emptyHint` shows until there is a photo.
+ */
+export function PhotoField({
+  form,
+  label = 'Photos',
+  emptyHint = 'From your camera or library',
+  maxCount,
+  hasCover,
+}) {
+  const { photos, error, isFull, isPicking, isDenied, openPicker, removePhoto } = useFormPhotos(form, {
+    maxCount,
   });
+  const isEmpty = photos.length === 0;
 
   return (
     <FieldFrame
       label={label}
       isOptional
-      hint={maxCount > 1 && `Up to ${maxCount} photos`}
-      error={fieldState.error}
+      hint={!isEmpty && maxCount > 1 && `${photos.length} of ${maxCount} photos`}
+      error={error}
     >
-      <View style={styles.tiles}>
-        {photos.map((photo, index) => (
-          <View key={photo.uri} style={styles.tile}>
-            <Photo url={photo.uri} label={`Photo ${index + 1}`} style={StyleSheet.absoluteFill} />
-            <PressArea
-              aria-label={`Remove photo ${index + 1}`}
-              onPress={() => field.onChange(photos.filter(({ uri }) => uri !== photo.uri))}
-              style={styles.removeButton}
-            >
-              <View style={styles.removeCircle}>
-                <Icon name="close" size={16} color={colors.inverseText} />
-              </View>
-            </PressArea>
-          </View>
-        ))}
-        {photos.length < maxCount && (
-          <PressArea aria-label="Add photo" onPress={openPicker} style={[styles.tile, styles.addTile]}>
-            {isPicking ? (
-              <ActivityIndicator aria-hidden color={colors.primary} />
-            ) : (
-              <Icon name="camera-plus-outline" color={colors.primary} />
-            )}
-            <AppText variant="label" color={colors.primary} maxFontSizeMultiplier={1.3}>
-              Add photo
-            </AppText>
-          </PressArea>
-        )}
-      </View>
+      {isEmpty ? (
+        <FirstPhotoButton hint={emptyHint} isBusy={isPicking} onPress={openPicker} />
+      ) : (
+        <PhotoTiles
+          photos={photos}
+          columnCount={Math.min(maxCount, MAX_COLUMN_COUNT)}
+          hasCover={hasCover}
+          trailing={!isFull && <NextPhotoButton isBusy={isPicking} onPress={openPicker} />}
+          onRemove={removePhoto}
+        />
+      )}
       {isDenied && <CameraDeniedNotice />}
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    borderRadius: radii.control,
-    backgroundColor: colors.primaryTint,
-    overflow: 'hidden',
-  },
-  addTile: {
+  button: {
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
+    paddingVertical: spacing.md,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.brand,
+    borderRadius: radii.control,
+    backgroundColor: colors.primaryTint,
   },
-  removeButton: {
-    alignSelf: 'flex-end',
-    alignItems: 'flex-end',
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    padding: spacing.xs,
-  },
-  removeCircle: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.darkSurface },
+  firstPhotoButton: { flexDirection: 'row', gap: spacing.md, paddingLeft: spacing.md, paddingRight: spacing.lg },
+  nextPhotoButton: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  text: { flex: 1 },
 });

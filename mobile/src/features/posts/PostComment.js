@@ -1,23 +1,20 @@
+import { useMessageItem } from '../conversations/useMessageItem';
+import { useBlockItem } from '../blocks/useBlockItem';
+import { MenuButton } from '../../components/MenuButton';
+import { CommentRow } from '../comments/CommentRows';
 import { isManager } from '@fanlight/contracts/roles';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { AppText } from '../../components/AppText';
 import { useAction } from '../../hooks/useAction';
 import { useBuilding } from '../../hooks/useAppContext';
-import { spacing } from '../../styles/tokens';
 import { formatAge } from '../../utils/timeFormat';
-import { useBlockItem } from '../moderation/contentMenu';
-import { Byline } from '../people/Byline';
 import { useCurrentUser } from '../session/sessionSlice';
-import { MenuButton } from './MenuButton';
 import { patchCommentCount, useDeletePostCommentMutation } from './postApi';
-import { useMessageItem } from './useMessageItem';
 
 const DELETE_CONFIRMATION = {
   title: 'Delete this comment?',
   message: 'It will be deleted for everyone.',
-  confirmLabel: 'Delete',
+  confirmLabel: 'Yes, delete it',
   cancelLabel: 'Keep comment',
   isDestructive: true,
 };
@@ -51,23 +48,12 @@ export const PostComment = memo(function PostComment({ comment }) {
   const { timeZone } = useBuilding();
   const menuItems = useMenuItems(comment);
   return (
-    <View style={styles.comment}>
-      <Byline
-        person={comment.author}
-        detail={formatAge(comment.createdAt, timeZone)}
-        action={
-          <MenuButton
-            label={`Options for the comment by ${comment.author.name}`}
-            title="Comment options"
-            items={menuItems}
-          />
-        }
-      />
-      <AppText selectable>{comment.text}</AppText>
-    </View>
+    <CommentRow
+      comment={comment}
+      timeText={formatAge(comment.createdAt, timeZone)}
+      action={
+        <MenuButton label={`Options for the comment by ${comment.author.name}`} title="Comment options" items={menuItems} />
+      }
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  comment: { gap: spacing.sm, paddingVertical: spacing.md },
 });

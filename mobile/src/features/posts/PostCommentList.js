@@ -1,5 +1,5 @@
+import { NoCommentsRow } from '../comments/CommentRows';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { ItemRow } from '../../components/ItemRow';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { TextButton } from '../../components/TextButton';
@@ -20,15 +20,9 @@ export function PostCommentList({ list }) {
   if (!list.items) {
     return <ActivityIndicator aria-label="Loading comments" color={colors.brand} style={styles.spinner} />;
   }
-  if (list.items.length === 0) {
-    return (
-      <RowGroup>
-        <ItemRow icon="comment-outline" title="No comments yet" subtitle="Start the conversation below." />
-      </RowGroup>
-    );
-  }
   return (
     <RowGroup>
+      {list.items.length === 0 && <NoCommentsRow hint="Start the conversation below." />}
       {list.hasNextPage && (
         <TextButton label="Show earlier comments" disabled={list.isFetching} onPress={list.fetchNextPage} />
       )}

@@ -1,14 +1,15 @@
+import { useModerationItem } from '../moderation/useModerationItem';
+import { useMessageItem } from '../conversations/useMessageItem';
+import { useBlockItem } from '../blocks/useBlockItem';
+import { MenuButton } from '../../components/MenuButton';
 import { useAction } from '../../hooks/useAction';
-import { useBlockItem, useModerationItem } from '../moderation/contentMenu';
 import { useCurrentUser } from '../session/sessionSlice';
-import { MenuButton } from './MenuButton';
 import { useDeletePostMutation } from './postApi';
-import { useMessageItem } from './useMessageItem';
 
 const DELETE_CONFIRMATION = {
   title: 'Delete this post?',
   message: 'Its likes and comments will be deleted too.',
-  confirmLabel: 'Delete',
+  confirmLabel: 'Yes, delete it',
   cancelLabel: 'Keep post',
   isDestructive: true,
 };

@@ -1,10 +1,8 @@
+import { SectionFilters } from '../../components/SectionFilters';
 import { isClosedStatus } from '@fanlight/contracts/requests';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { FilterPills } from '../../components/FilterPills';
 import { PagedList } from '../../components/lists/PagedList';
 import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
-import { spacing } from '../../styles/tokens';
 import { useCurrentUser } from '../session/sessionSlice';
 import { NO_REQUEST_FILTER } from './requestApi';
 import { renderRequestCard } from './RequestCard';
@@ -58,14 +56,11 @@ export function RequestQueue({ createAction }) {
 
   return (
     <>
-      <View style={styles.filters}>
-        <FilterPills
-          isOutlined
+      <SectionFilters
           options={buildFilterOptions(counts)}
           value={filterName}
           onChange={setFilterName}
         />
-      </View>
       <PagedList
         key={filterName}
         list={list}
@@ -82,7 +77,3 @@ export function RequestQueue({ createAction }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { paddingTop: spacing.sm, paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
-});

@@ -4,7 +4,7 @@ import { AppText, Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useAction } from '../../hooks/useAction';
 import { useBuilding } from '../../hooks/useAppContext';
-import { colors, radii, spacing } from '../../styles/tokens';
+import { colors, radii, spacing, tones } from '../../styles/tokens';
 
 function PromoCode({ promoCode }) {
   const [copyCode] = useAction(() => setStringAsync(promoCode), { successMessage: 'Code copied' });
@@ -28,10 +28,11 @@ function PromoCode({ promoCode }) {
   );
 }
 
-/** Renders nothing for a vendor that has neither a deal nor a promo code. */
-export function DealCoupon({ vendor: { dealText, promoCode } }) {
+/** With neither a deal nor a promo code it shows `placeholder`, or renders nothing. */
+export function DealCoupon({ dealText, promoCode, placeholder }) {
   const building = useBuilding();
-  if (!dealText && !promoCode) {
+  const isEmpty = !dealText && !promoCode;
+  if (isEmpty && !placeholder) {
     return null;
   }
   return (
@@ -39,8 +40,9 @@ export function DealCoupon({ vendor: { dealText, promoCode } }) {
       <AppText variant="captionStrong" color={colors.primary}>
         For residents of {building.name}
       </AppText>
+      {isEmpty && <AppText color={tones.neutral.text}>{placeholder}</AppText>}
       {dealText !== '' && <AppText variant="title">{dealText}</AppText>}
-      {promoCode && <PromoCode promoCode={promoCode} />}
+      {Boolean(promoCode) && <PromoCode promoCode={promoCode} />}
     </View>
   );
 }

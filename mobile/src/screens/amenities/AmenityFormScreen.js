@@ -62,7 +62,7 @@ export function AmenityFormScreen({ navigation, route }) {
     <FormScreen
       title={amenity ? 'Edit amenity' : 'New amenity'}
       form={form}
-      submitLabel={amenity ? 'Save changes' : 'Create amenity'}
+      submitLabel={amenity ? 'Save changes' : 'Save amenity'}
     >
       {amenity && <Notice message="Existing bookings keep their time, fee and cancellation deadline." />}
       <TextField form={form} name="name" label="Name" placeholder="Roof terrace" />

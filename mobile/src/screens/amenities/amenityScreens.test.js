@@ -148,7 +148,7 @@ describe('managing an amenity', () => {
     await fillField('Name', 'Sauna');
     await fillField('Fee', feeText);
 
-    await pressButton('Create amenity');
+    await pressButton('Save amenity');
 
     expect(await waitForRequest(backend, 'POST /amenities')).toMatchObject({
       body: { name: 'Sauna', feeCents },

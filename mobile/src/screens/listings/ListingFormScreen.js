@@ -56,7 +56,7 @@ export function ListingFormScreen({ navigation, route: { params = {} } }) {
       form={form}
       submitLabel={listing ? 'Save changes' : 'Publish listing'}
     >
-      <PhotoField form={form} maxCount={MAX_LISTING_PHOTO_COUNT} />
+      <PhotoField form={form} maxCount={MAX_LISTING_PHOTO_COUNT} hasCover emptyHint={`Up to ${MAX_LISTING_PHOTO_COUNT}. The first is the cover.`} />
       <TextField
         form={form}
         name="title"

@@ -131,7 +131,7 @@ describe('ListingScreen', () => {
 
     await pressButton('Listing options');
     await pressButton('Delete listing');
-    await pressButton('Delete');
+    await pressButton('Yes, delete it');
 
     await screen.findByText('Listing deleted');
     expect(screen.queryByText('Velvet armchair')).toBeNull();

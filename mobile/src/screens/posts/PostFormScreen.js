@@ -1,16 +1,16 @@
-import { MAX_POST_IMAGE_COUNT, postFormSchema } from '@fanlight/contracts/posts';
-import { FormScreen } from '../../components/forms/FormScreen';
-import { TextField } from '../../components/forms/TextField';
+import { postFormSchema } from '@fanlight/contracts/posts';
+import { useDiscardConfirmation } from '../../components/forms/FormScreen';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
 import { announceSuccess } from '../../components/toasts';
-import { Byline } from '../../features/people/Byline';
-import { PhotoField } from '../../features/photos/PhotoField';
 import { usePhotoUploader } from '../../features/photos/uploadPhotos';
 import { useCreatePostMutation } from '../../features/posts/postApi';
-import { useCurrentUser } from '../../features/session/sessionSlice';
+import { PostEditor } from '../../features/posts/PostEditor';
+import { PostTemplates } from '../../features/posts/PostTemplates';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 export function PostFormScreen({ navigation }) {
-  const user = useCurrentUser();
   const uploadPhotos = usePhotoUploader();
   const [createPost] = useCreatePostMutation();
   const form = useSaveForm({
@@ -22,20 +22,14 @@ export function PostFormScreen({ navigation }) {
       navigation.goBack();
     },
   });
-  const author = { ...user, unitLabel: user.isUnitVisible ? user.unitLabel : null };
+  useDiscardConfirmation(form);
 
   return (
-    <FormScreen title="New post" form={form} submitLabel="Post" offlineHint="Reconnect to post">
-      <Byline person={author} detail="To everyone in the building" />
-      <TextField
-        form={form}
-        name="text"
-        label="Your post"
-        placeholder="Say hello, ask a question or share a find"
-        multiline
-        autoFocus
-      />
-      <PhotoField form={form} maxCount={MAX_POST_IMAGE_COUNT} />
-    </FormScreen>
+    <Screen title="New post" offlineHint="Reconnect to post" footer={<SubmitButton form={form} label="Post" />}>
+      <ScrollContent>
+        <PostEditor form={form} />
+        <PostTemplates form={form} />
+      </ScrollContent>
+    </Screen>
   );
 }

@@ -1,5 +1,5 @@
+import { useScrollToSentComment } from '../../features/comments/useScrollToSentComment';
 import { MAX_POST_COMMENT_LENGTH } from '@fanlight/contracts/posts';
-import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { Composer } from '../../components/Composer';
 import { Screen } from '../../components/layout/Screen';
@@ -18,21 +18,11 @@ export function PostScreen({ navigation, route }) {
   const postQuery = useCachedQuery(postApi.endpoints.getPost, postId);
   const commentList = useCachedList(postApi.endpoints.listPostComments, postId);
   const [createComment] = useCreatePostCommentMutation();
-  const scrollViewRef = useRef(null);
-  const isScrollPendingRef = useRef(false);
+  const { trackSentComment, scrollProps } = useScrollToSentComment(commentList.items);
 
   async function sendComment(text) {
-    await createComment({ postId, text }).unwrap();
+    trackSentComment(await createComment({ postId, text }).unwrap());
     dispatch(patchCommentCount(postId, 1));
-    // The comment is laid out only after the list has refetched.
-    isScrollPendingRef.current = true;
-  }
-
-  function scrollToSentComment() {
-    if (isScrollPendingRef.current) {
-      isScrollPendingRef.current = false;
-      scrollViewRef.current.scrollToEnd();
-    }
   }
 
   return (
@@ -48,9 +38,8 @@ export function PostScreen({ navigation, route }) {
       <QueryContent query={postQuery}>
         {(post) => (
           <ScrollContent
-            ref={scrollViewRef}
             onRefresh={() => Promise.all([postQuery.refetch(), commentList.refetch()])}
-            onContentSizeChange={scrollToSentComment}
+            {...scrollProps}
           >
             <PostPanel post={post} onDeleted={navigation.goBack} />
             <SectionHeading title={joinDetails('Comments', post.commentCount)} />

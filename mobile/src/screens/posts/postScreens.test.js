@@ -148,7 +148,7 @@ describe('the menu of a post', () => {
 
     await pressButton('Options for the post by Sam Okafor');
     await pressButton('Hide post');
-    await pressButton('Hide');
+    await pressButton('Yes, hide it');
 
     expect(await screen.findByText('Hidden from neighbors')).toBeOnTheScreen();
   });
@@ -158,7 +158,7 @@ describe('the menu of a post', () => {
 
     await pressButton('Options for the post by Maya Chen');
     await pressButton('Delete post');
-    await pressButton('Delete');
+    await pressButton('Yes, delete it');
 
     expect(await screen.findByText('Post deleted')).toBeOnTheScreen();
   });
@@ -215,7 +215,7 @@ describe('PostScreen', () => {
 
     await pressButton('Options for the comment by Maya Chen');
     await pressButton('Delete comment');
-    await pressButton('Delete');
+    await pressButton('Yes, delete it');
 
     expect(await screen.findByText('Comments · 1')).toBeVisible();
   });

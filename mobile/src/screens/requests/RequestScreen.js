@@ -1,10 +1,10 @@
+import { useScrollToSentComment } from '../../features/comments/useScrollToSentComment';
 import {
   isClosedStatus,
   isValidStatusTransition,
   MAX_REQUEST_COMMENT_LENGTH,
 } from '@fanlight/contracts/requests';
 import { hasStaffAccess } from '@fanlight/contracts/roles';
-import { useRef } from 'react';
 import { Composer } from '../../components/Composer';
 import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
@@ -22,26 +22,18 @@ import { useCachedQuery } from '../../hooks/useCachedQuery';
 function RequestDetails({ request, onRefresh }) {
   const user = useCurrentUser();
   const [addComment] = useAddRequestCommentMutation();
-  const scrollViewRef = useRef(null);
-  const sentCommentIdRef = useRef(null);
+  const { trackSentComment, scrollProps } = useScrollToSentComment(request.comments);
   const isStaff = hasStaffAccess(user);
   const canCancel = request.residentId === user.id && isValidStatusTransition(request.status, 'cancelled');
 
   async function sendComment(text) {
-    const comment = await addComment({ id: request.id, text }).unwrap();
-    sentCommentIdRef.current = comment.id;
-  }
-
-  function scrollToSentComment() {
-    if (request.comments.some((comment) => comment.id === sentCommentIdRef.current)) {
-      sentCommentIdRef.current = null;
-      scrollViewRef.current.scrollToEnd();
-    }
+    trackSentComment(await addComment({ id: request.id, text }).unwrap());
   }
 
   return (
     <Screen
       title={`Request #${request.number}`}
+      offlineHint="Reconnect to comment"
       footer={
         <>
           {isStaff && !isClosedStatus(request.status) && <RequestStatusButtons request={request} />}
@@ -49,7 +41,7 @@ function RequestDetails({ request, onRefresh }) {
         </>
       }
     >
-      <ScrollContent ref={scrollViewRef} onRefresh={onRefresh} onContentSizeChange={scrollToSentComment}>
+      <ScrollContent onRefresh={onRefresh} {...scrollProps}>
         <RequestSummary request={request} />
         {isStaff && <RequestParticipants request={request} />}
         <SectionHeading title="Timeline" />

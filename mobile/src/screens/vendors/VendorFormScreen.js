@@ -1,17 +1,22 @@
+import { BusinessFields, ContactFields, DealFields } from '../../features/vendors/VendorFields';
 import { formatContactUrl } from '@fanlight/contracts/contactUrls';
 import { vendorSchema } from '@fanlight/contracts/vendors';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
-import { TextField } from '../../components/forms/TextField';
 import { announceSuccess } from '../../components/toasts';
 import { useCreateVendorMutation, useUpdateVendorMutation } from '../../features/vendors/vendorApi';
-import { VendorCategoryField } from '../../features/vendors/VendorCategoryField';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
-function buildDefaultValues(vendor = {}) {
-  const { name = '', category = '', description = '', dealText = '', promoCode = '', active = true } = vendor;
-  const contactUrl = formatContactUrl(vendor.contactUrl ?? '');
-  return { name, category, description, dealText, promoCode, contactUrl, active };
+function buildDefaultValues(vendor) {
+  return {
+    name: vendor?.name ?? '',
+    category: vendor?.category ?? '',
+    description: vendor?.description ?? '',
+    dealText: vendor?.dealText ?? '',
+    promoCode: vendor?.promoCode ?? '',
+    contactUrl: formatContactUrl(vendor?.contactUrl ?? ''),
+    active: vendor?.active ?? true,
+  };
 }
 
 /** Edits `params.vendor`, or adds a new vendor. */
@@ -35,55 +40,9 @@ export function VendorFormScreen({ navigation, route }) {
       form={form}
       submitLabel={vendor ? 'Save changes' : 'Save vendor'}
     >
-      <TextField
-        form={form}
-        name="name"
-        label="Name"
-        placeholder="Business name"
-        autoCapitalize="words"
-        nextField="category"
-      />
-      <VendorCategoryField form={form} nextField="dealText" />
-      <TextField
-        isOptional
-        form={form}
-        name="dealText"
-        label="Deal"
-        icon="tag-outline"
-        placeholder="15% off your first order"
-        nextField="promoCode"
-      />
-      <TextField
-        isOptional
-        form={form}
-        name="promoCode"
-        label="Promo code"
-        icon="ticket-confirmation-outline"
-        placeholder="A code that residents can copy"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        nextField="contactUrl"
-      />
-      <TextField
-        isOptional
-        form={form}
-        name="contactUrl"
-        label="Contact"
-        icon="link-variant"
-        placeholder="Phone, email or website"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        nextField="description"
-      />
-      <TextField
-        isOptional
-        multiline
-        form={form}
-        name="description"
-        label="About"
-        placeholder="What they do, where they are and when they are open"
-      />
+      <BusinessFields form={form} />
+      <DealFields form={form} />
+      <ContactFields form={form} />
       <SwitchField
         form={form}
         name="active"

@@ -64,7 +64,7 @@ export function VendorScreen({ navigation, route }) {
             <Caption>{vendor.category}</Caption>
           </View>
           {!vendor.active && <Notice tone="neutral" icon="eye-off-outline" message="Hidden from residents" />}
-          <DealCoupon vendor={vendor} />
+          <DealCoupon dealText={vendor.dealText} promoCode={vendor.promoCode} />
           {vendor.description !== '' && (
             <>
               <SectionHeading title="About" />

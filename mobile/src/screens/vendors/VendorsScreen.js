@@ -1,7 +1,6 @@
+import { SectionFilters } from '../../components/SectionFilters';
 import { isManager } from '@fanlight/contracts/roles';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { FilterPills } from '../../components/FilterPills';
 import { PagedList } from '../../components/lists/PagedList';
 import { useCurrentUser } from '../../features/session/sessionSlice';
 import { StorefrontArtwork } from '../../features/vendors/StorefrontArtwork';
@@ -9,7 +8,6 @@ import { vendorApi } from '../../features/vendors/vendorApi';
 import { VendorCard } from '../../features/vendors/VendorCard';
 import { useCachedList } from '../../hooks/useCachedQuery';
 import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
-import { spacing } from '../../styles/tokens';
 
 function renderVendor(vendor) {
   return <VendorCard vendor={vendor} />;
@@ -41,14 +39,11 @@ export function VendorsScreen({ navigation }) {
   return (
     <>
       {categories.length > 1 && (
-        <View style={styles.filters}>
-          <FilterPills
-            isOutlined
+        <SectionFilters
             options={buildCategoryOptions(categories)}
             value={category}
             onChange={setCategory}
           />
-        </View>
       )}
       <PagedList
         key={category}
@@ -69,7 +64,3 @@ export function VendorsScreen({ navigation }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { paddingTop: spacing.sm, paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
-});

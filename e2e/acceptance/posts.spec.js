@@ -1,18 +1,13 @@
-import { fillField, getButton, getText, pressButton, pressTab } from '../support/actions.js';
+import { fillField, getText, pressButton, pressTab } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
-
-const PHOTO_PATH = `${import.meta.dirname}/../../mobile/assets/icon.png`;
+import { addPhotos } from '../support/photos.js';
 
 test('a post with a photo reaches a neighbor', async ({ openApp, backend }) => {
   const page = await openApp('maya');
   await pressTab(page, 'Community');
   await pressButton(page, 'Share with your neighbors');
   await fillField(page, 'Your post', 'Found this in the lobby');
-  await pressButton(page, 'Add photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
-  await (await fileChooser).setFiles(PHOTO_PATH);
-  await getButton(page, 'Remove photo 1').waitFor();
+  await addPhotos(page);
 
   await pressButton(page, 'Post');
 

@@ -72,7 +72,7 @@ test('declined and expired payment', async ({ openApp, backend }) => {
 test('my bookings and charges', async ({ openApp }) => {
   const page = await openApp('maya');
   await openScreen(page, 'Bookings');
-  await captureScreen(page, 'bookings/list-upcoming', { readyText: 'Guest suite' });
+  await captureScreen(page, 'bookings/list-upcoming', { readyText: 'Guest suite', includeNarrow: true });
   await getText(page, 'Roof terrace').click();
   await pressButton(page, 'Cancel booking');
   await captureScreen(page, 'bookings/state-too-late', { readyText: 'It is too late to cancel' });

@@ -81,7 +81,7 @@ test('new group', async ({ openApp }) => {
   await captureScreen(page, 'messages/new-group-people', { readyText: 'Kenji' });
   await pressButton(page, 'Next');
   await fillField(page, 'Group name', 'Dog walkers');
-  await captureScreen(page, 'messages/new-group-name', { readyText: 'You and 2 neighbors' });
+  await captureScreen(page, 'messages/new-group-name', { readyText: '3 members', includeNarrow: true });
   await pressButton(page, 'Create group');
   await captureScreen(page, 'messages/new-group-thread', { readyText: 'No messages yet' });
 });

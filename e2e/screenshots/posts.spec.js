@@ -10,6 +10,7 @@ import {
 import { captureScreen, LONG_NAME } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
 import { testListStates } from '../support/listStates.js';
+import { addPhotos } from '../support/photos.js';
 import { failRequests } from '../support/responses.js';
 
 async function findPost(backend, authorName) {
@@ -92,11 +93,13 @@ test('post form', async ({ openApp }) => {
   const page = await openApp('maya');
   await pressTab(page, 'Community');
   await getText(page, 'Share with your neighbors').click();
-  await captureScreen(page, 'posts/form', { readyText: 'New post' });
+  await captureScreen(page, 'posts/form', { readyText: 'New post', includeNarrow: true });
   await pressButton(page, 'Post');
   await captureScreen(page, 'posts/form-invalid', { readyText: 'Write something or add a photo.' });
   await failRequests(page, '/posts');
   await fillField(page, 'Your post', 'Is anyone up for a board game night on Thursday?');
+  await addPhotos(page, 2);
+  await captureScreen(page, 'posts/form-photos', { readyText: '2 of 4 photos' });
   await pressButton(page, 'Post');
   await captureScreen(page, 'posts/form-failed', { readyText: 'Try again' });
 });

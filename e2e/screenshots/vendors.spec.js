@@ -35,7 +35,7 @@ test('vendors for a manager', async ({ openApp }) => {
   await getText(page, 'Fern & Fir').click();
   await captureScreen(page, 'vendors/manager-detail', { readyText: 'Hidden from residents' });
   await pressButton(page, 'Edit vendor');
-  await captureScreen(page, 'vendors/form-edit', { readyText: 'Save changes' });
+  await captureScreen(page, 'vendors/form-edit', { readyText: 'Save changes', includeNarrow: true });
 });
 
 test('vendor form', async ({ openApp }) => {

@@ -49,6 +49,7 @@ export function buildBooking(overrides = {}) {
     amenityName: AMENITY.name,
     amenityScene: AMENITY.scene,
     amenityImageUrl: null,
+    amenityThumbnailUrl: null,
     userId: RESIDENT.id,
     user: { id: RESIDENT.id, name: RESIDENT.name, avatarUrl: null },
     unitLabel: RESIDENT.unitLabel,

@@ -7,7 +7,13 @@ import { useActionMenu } from './sheets/useActionMenu';
 export function MenuButton({ label, title, items }) {
   const openMenu = useActionMenu(title, items);
   return (
-    <IconButton icon="dots-horizontal" label={label} color={colors.secondaryText} onPress={openMenu} style={styles.button} />
+    <IconButton
+      icon="dots-horizontal"
+      label={label}
+      color={colors.secondaryText}
+      onPress={openMenu}
+      style={styles.button}
+    />
   );
 }
 

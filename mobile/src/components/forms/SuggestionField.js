@@ -14,7 +14,9 @@ export function SuggestionField({ form, name, suggestions, ...fieldProps }) {
         isOutlined
         options={suggestions.map((suggestion) => ({ value: suggestion, label: suggestion }))}
         value={value}
-        onChange={(suggestion) => form.setValue(name, suggestion, { shouldDirty: true, shouldValidate: true })}
+        onChange={(suggestion) =>
+          form.setValue(name, suggestion, { shouldDirty: true, shouldValidate: true })
+        }
       />
     </View>
   );

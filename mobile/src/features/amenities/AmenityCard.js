@@ -1,4 +1,3 @@
-import { formatCost } from '../../utils/moneyFormat';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
@@ -6,15 +5,16 @@ import { Panel } from '../../components/Panel';
 import { StatusPill } from '../../components/StatusPill';
 import { useBuilding } from '../../hooks/useAppContext';
 import { radii, spacing } from '../../styles/tokens';
+import { formatCost } from '../../utils/moneyFormat';
+import { ScenePicture } from '../scenes/ScenePicture';
 import { formatSchedule } from './amenityLabels';
-import { AmenityPicture } from './AmenityPicture';
 
 export function AmenityCard({ amenity }) {
   const navigation = useNavigation();
   const { currency } = useBuilding();
   return (
     <Panel onPress={() => navigation.navigate('Amenity', { id: amenity.id })} style={styles.card}>
-      <AmenityPicture scene={amenity.scene} imageUrl={amenity.thumbnailUrl} style={styles.picture} />
+      <ScenePicture scene={amenity.scene} imageUrl={amenity.thumbnailUrl} style={styles.picture} />
       <View style={styles.summary}>
         <View style={styles.text}>
           <AppText variant="heading" numberOfLines={2}>

@@ -1,12 +1,12 @@
-import { formatCost } from '../../utils/moneyFormat';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { useBuilding } from '../../hooks/useAppContext';
 import { spacing } from '../../styles/tokens';
+import { formatCost } from '../../utils/moneyFormat';
 import { joinDetails } from '../../utils/textFormat';
+import { ScenePicture } from '../scenes/ScenePicture';
 import { formatSchedule } from './amenityLabels';
-import { AmenityPicture } from './AmenityPicture';
 import { AmenityRules } from './AmenityRules';
 
 /** A HeroScreen that opens with the picture, name, hours and rules of `amenity`. */
@@ -16,7 +16,7 @@ export function AmenityHero({ amenity, children, ...screenProps }) {
     <HeroScreen
       title={amenity.name}
       hero={
-        <AmenityPicture scene={amenity.scene} imageUrl={amenity.imageUrl} style={StyleSheet.absoluteFill} />
+        <ScenePicture scene={amenity.scene} imageUrl={amenity.imageUrl} style={StyleSheet.absoluteFill} />
       }
       {...screenProps}
     >

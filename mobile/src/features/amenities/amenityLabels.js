@@ -1,15 +1,6 @@
 import { formatMoney } from '@fanlight/contracts/money';
 import { formatCount, joinDetails } from '../../utils/textFormat';
 
-export const SCENE_DETAILS = {
-  lounge: { label: 'Lounge', icon: 'sofa-outline' },
-  terrace: { label: 'Terrace', icon: 'grill-outline' },
-  gym: { label: 'Gym', icon: 'dumbbell' },
-  pool: { label: 'Pool', icon: 'pool' },
-  suite: { label: 'Guest suite', icon: 'bed-outline' },
-  meeting: { label: 'Meeting', icon: 'presentation' },
-};
-
 /** `18:00` becomes `6 PM`, and `06:30` becomes `6:30 AM`. */
 function formatOpeningTime(time) {
   const [hours, minutes] = time.split(':');

@@ -1,6 +1,6 @@
-import { useActionMenu } from '../../components/sheets/useActionMenu';
 import { useNavigation } from '@react-navigation/native';
 import { useSheets } from '../../components/sheets/SheetProvider';
+import { useActionMenu } from '../../components/sheets/useActionMenu';
 import { announceSuccess } from '../../components/toasts';
 import { useAction } from '../../hooks/useAction';
 import { useBuilding } from '../../hooks/useAppContext';

@@ -3,5 +3,10 @@ import { useBlockPerson } from './useBlockPerson';
 /** A menu item that blocks `person`. */
 export function useBlockItem(person) {
   const [blockPerson] = useBlockPerson(person);
-  return { label: `Block ${person.name}`, icon: 'account-cancel-outline', tone: 'danger', onSelect: blockPerson };
+  return {
+    label: `Block ${person.name}`,
+    icon: 'account-cancel-outline',
+    tone: 'danger',
+    onSelect: blockPerson,
+  };
 }

@@ -1,9 +1,23 @@
 import { Caption } from '../../components/AppText';
+import { ItemRow } from '../../components/ItemRow';
 import { Notice } from '../../components/Notice';
+import { PersonAvatar } from '../../components/PersonAvatar';
 import { RowGroup } from '../../components/RowGroup';
 import { useBuilding } from '../../hooks/useAppContext';
+import { joinDetails } from '../../utils/textFormat';
 import { describeAffectedBookings } from '../amenities/amenityLabels';
-import { ResidentBookingRow } from './ResidentBookingRow';
+import { formatBookedDayAndHours } from './bookingLabels';
+
+function AffectedBookingRow({ booking }) {
+  const { timeZone } = useBuilding();
+  return (
+    <ItemRow
+      leading={<PersonAvatar person={booking.user} />}
+      title={joinDetails(booking.user.name, booking.unitLabel)}
+      subtitle={formatBookedDayAndHours(booking, timeZone)}
+    />
+  );
+}
 
 /** The bookings that a closure would cancel. `query` is the result of `useListAffectedBookingsQuery`. */
 export function AffectedBookings({ query }) {
@@ -31,7 +45,7 @@ export function AffectedBookings({ query }) {
       {items.length > 0 && (
         <RowGroup>
           {items.map((booking) => (
-            <ResidentBookingRow key={booking.id} booking={booking} />
+            <AffectedBookingRow key={booking.id} booking={booking} />
           ))}
         </RowGroup>
       )}

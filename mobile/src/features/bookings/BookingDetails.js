@@ -1,13 +1,13 @@
-import { formatCost } from '../../utils/moneyFormat';
 import { useNavigation } from '@react-navigation/native';
 import { isPast } from 'date-fns';
 import { ItemRow } from '../../components/ItemRow';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { RowGroup } from '../../components/RowGroup';
 import { useBuilding } from '../../hooks/useAppContext';
+import { formatCost } from '../../utils/moneyFormat';
 import { formatDayAndTime } from '../../utils/timeFormat';
-import { SCENE_DETAILS } from '../amenities/amenityLabels';
 import { formatUnit } from '../people/peopleLabels';
+import { SCENE_LABELS } from '../scenes/sceneLabels';
 import { formatBookedDayAndHours, getBookingPhase, REFUND_PILLS } from './bookingLabels';
 
 function describePayment({ status, paymentId, refundStatus, unitLabel }) {
@@ -37,7 +37,7 @@ export function BookingDetails({ booking, isOwner }) {
         />
       )}
       <ItemRow
-        icon={SCENE_DETAILS[booking.amenityScene].icon}
+        icon={SCENE_LABELS[booking.amenityScene].icon}
         title={booking.amenityName}
         subtitle={formatBookedDayAndHours(booking, timeZone)}
         onPress={() => navigation.navigate('Amenity', { id: booking.amenityId }, { pop: true })}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ItemRow } from '../../components/ItemRow';
 import { useBuilding } from '../../hooks/useAppContext';
-import { SCENE_DETAILS } from '../amenities/amenityLabels';
+import { SCENE_LABELS } from '../scenes/sceneLabels';
 import { formatBookedHours, getBookingPill } from './bookingLabels';
 
 /** The user's own booking, under a heading that names the day. */
@@ -10,7 +10,7 @@ export function BookingRow({ booking }) {
   const { timeZone } = useBuilding();
   return (
     <ItemRow
-      icon={SCENE_DETAILS[booking.amenityScene].icon}
+      icon={SCENE_LABELS[booking.amenityScene].icon}
       title={booking.amenityName}
       subtitle={formatBookedHours(booking, timeZone)}
       status={getBookingPill(booking)}

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { IconCircle } from '../../components/IconCircle';
 import { Panel } from '../../components/Panel';
 import { colors, radii, spacing } from '../../styles/tokens';
-import { AmenityPicture } from '../amenities/AmenityPicture';
+import { ScenePicture } from '../scenes/ScenePicture';
 import { getBookingPhase } from './bookingLabels';
 import { Confetti } from './Confetti';
 import { HoldCountdown } from './HoldCountdown';
@@ -47,11 +47,7 @@ export function BookingStatusPanel({ booking, isJustConfirmed, onRefresh }) {
   const { icon, tone, title, hint } = getStatusSummary(booking, { isJustConfirmed });
   return (
     <Panel style={styles.panel}>
-      <AmenityPicture
-        scene={booking.amenityScene}
-        imageUrl={booking.amenityImageUrl}
-        style={styles.picture}
-      />
+      <ScenePicture scene={booking.amenityScene} imageUrl={booking.amenityImageUrl} style={styles.picture} />
       <View style={styles.body}>
         {isJustConfirmed && <Confetti />}
         <View style={styles.badge}>

@@ -3,7 +3,7 @@ import { ItemRow } from '../../components/ItemRow';
 import { useBuilding } from '../../hooks/useAppContext';
 import { joinDetails } from '../../utils/textFormat';
 import { formatClockTime } from '../../utils/timeFormat';
-import { SCENE_DETAILS } from '../amenities/amenityLabels';
+import { SCENE_LABELS } from '../scenes/sceneLabels';
 import { getBookingPhase, getBookingPill } from './bookingLabels';
 
 /** Anyone's booking in the staff's day list, under a heading that names the start. */
@@ -13,7 +13,7 @@ export function DeskBookingRow({ booking }) {
   const phase = getBookingPhase(booking);
   return (
     <ItemRow
-      icon={SCENE_DETAILS[booking.amenityScene].icon}
+      icon={SCENE_LABELS[booking.amenityScene].icon}
       tone={phase === 'ended' ? 'neutral' : 'primary'}
       title={joinDetails(booking.user.name, booking.unitLabel)}
       subtitle={joinDetails(

@@ -1,9 +1,9 @@
-import { FractionBar } from '../../components/FractionBar';
 import { PAYMENT_HOLD_MINUTES } from '@fanlight/contracts/bookings';
 import { differenceInSeconds } from 'date-fns';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
+import { FractionBar } from '../../components/FractionBar';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { colors, spacing } from '../../styles/tokens';
 

@@ -1,12 +1,12 @@
-import { ActionSummary } from '../../components/layout/ActionSummary';
-import { formatCost } from '../../utils/moneyFormat';
 import { getCancelDeadline } from '@fanlight/contracts/bookings';
 import { useNavigation } from '@react-navigation/native';
 import { isAfter } from 'date-fns';
 import { Button } from '../../components/Button';
+import { ActionSummary } from '../../components/layout/ActionSummary';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useBuilding } from '../../hooks/useAppContext';
+import { formatCost } from '../../utils/moneyFormat';
 import { formatDayAndTimeInSentence } from '../../utils/timeFormat';
 import { useBookSlotMutation } from './bookingApi';
 import { formatBookedDayAndHours } from './bookingLabels';

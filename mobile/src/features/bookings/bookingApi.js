@@ -1,4 +1,5 @@
 import { baseApi, definePagedList } from '../../api/baseApi';
+import { cacheMutationResult } from '../../api/mutationResults';
 
 // A refused write invalidates too, so losing a race for a slot refreshes the slots.
 const invalidatesTags = ['Booking', 'Slot', 'Charge', 'Home'];
@@ -24,10 +25,12 @@ export const bookingApi = baseApi.injectEndpoints({
     }),
     payBookingFee: build.mutation({
       query: (id) => ({ method: 'POST', url: `/bookings/${id}/pay` }),
+      onQueryStarted: cacheMutationResult('getBooking'),
       invalidatesTags,
     }),
     cancelAmenityBooking: build.mutation({
       query: ({ id, ...data }) => ({ method: 'POST', url: `/bookings/${id}/cancel`, data }),
+      onQueryStarted: cacheMutationResult('getBooking'),
       invalidatesTags,
     }),
   }),

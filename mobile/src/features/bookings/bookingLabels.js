@@ -26,6 +26,10 @@ export function getBookingPhase(booking) {
   return booking.cancelCause === 'expired' ? 'expired' : 'cancelled';
 }
 
+export function isBookingActive(booking) {
+  return ['unpaid', 'confirmed'].includes(getBookingPhase(booking));
+}
+
 /** `6:00–8:00 PM` or `3:00 PM–11:00 AM next day`, for a booking or a slot. */
 export function formatBookedHours({ start, end }, timeZone) {
   const lastMinute = subMinutes(end, 1);

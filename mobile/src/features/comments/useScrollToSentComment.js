@@ -19,5 +19,8 @@ export function useScrollToSentComment(comments = []) {
     }
   }
 
-  return { trackSentComment, scrollProps: { ref: scrollViewRef, onContentSizeChange: handleContentSizeChange } };
+  return {
+    trackSentComment,
+    scrollProps: { ref: scrollViewRef, onContentSizeChange: handleContentSizeChange },
+  };
 }

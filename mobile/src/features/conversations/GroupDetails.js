@@ -3,18 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { ItemRow } from '../../components/ItemRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
-import { useSheets } from '../../components/sheets/SheetProvider';
+import { useActionMenu } from '../../components/sheets/useActionMenu';
 import { useAction } from '../../hooks/useAction';
-import { useBlockPerson } from '../blocks/useBlockPerson';
+import { useBlockItem } from '../blocks/useBlockItem';
 import { useCurrentUser } from '../session/sessionSlice';
 import { useLeaveGroupMutation } from './conversationApi';
 import { NeighborRow } from './NeighborRow';
-import { useOpenDirectConversation } from './useOpenDirectConversation';
-
-const MEMBER_OPTIONS = [
-  { value: 'message', label: 'Send a message', icon: 'message-outline' },
-  { value: 'block', label: 'Block', icon: 'account-cancel-outline', tone: 'danger' },
-];
+import { useMessageItem } from './useMessageItem';
 
 const LEAVE_CONFIRMATION = {
   title: 'Leave this group?',
@@ -24,20 +19,10 @@ const LEAVE_CONFIRMATION = {
 };
 
 function OtherMemberRow({ person }) {
-  const { chooseOption } = useSheets();
-  const [openConversation] = useOpenDirectConversation(person);
-  const [blockPerson] = useBlockPerson(person);
-
-  async function showOptions() {
-    const choice = await chooseOption({ title: person.name, options: MEMBER_OPTIONS });
-    if (choice === 'message') {
-      await openConversation();
-    } else if (choice === 'block') {
-      await blockPerson();
-    }
-  }
-
-  return <NeighborRow person={person} onPress={showOptions} />;
+  const messageItem = useMessageItem(person);
+  const blockItem = useBlockItem(person);
+  const openMenu = useActionMenu('Member options', [messageItem, blockItem]);
+  return <NeighborRow person={person} onPress={openMenu} />;
 }
 
 export function GroupDetails({ group }) {

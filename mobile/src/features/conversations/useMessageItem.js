@@ -1,14 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useAction } from '../../hooks/useAction';
-import { useStartConversationMutation } from '../conversations/conversationApi';
+import { useOpenDirectConversation } from './useOpenDirectConversation';
 
 /** A menu item that opens the conversation with `person`. */
 export function useMessageItem(person) {
-  const navigation = useNavigation();
-  const [startConversation] = useStartConversationMutation();
-  const [openThread] = useAction(async () => {
-    const { id } = await startConversation({ memberIds: [person.id] }).unwrap();
-    navigation.navigate('Thread', { id });
-  });
-  return { label: `Message ${person.name}`, icon: 'message-outline', onSelect: openThread };
+  const [openConversation] = useOpenDirectConversation(person, { replacesScreen: false });
+  return { label: `Message ${person.name}`, icon: 'message-outline', onSelect: openConversation };
 }

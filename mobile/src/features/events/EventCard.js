@@ -7,8 +7,8 @@ import { useBuilding } from '../../hooks/useAppContext';
 import { radii, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/textFormat';
 import { formatInZone } from '../../utils/timeFormat';
+import { ScenePicture } from '../scenes/ScenePicture';
 import { DateTile } from './DateTile';
-import { PartyArtwork } from './EventArtwork';
 import {
   formatAvailability,
   formatRsvpCount,
@@ -32,7 +32,7 @@ export function EventCard({ event, isFeatured }) {
     <Panel style={styles.card}>
       {isFeatured && (
         <PressArea aria-label={`Open ${event.title}`} onPress={openEvent} style={styles.artwork}>
-          <PartyArtwork />
+          <ScenePicture scene={event.scene} style={StyleSheet.absoluteFill} />
         </PressArea>
       )}
       <ItemRow

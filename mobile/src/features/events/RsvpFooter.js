@@ -1,5 +1,5 @@
-import { ActionSummary } from '../../components/layout/ActionSummary';
 import { Button } from '../../components/Button';
+import { ActionSummary } from '../../components/layout/ActionSummary';
 import { useBuilding } from '../../hooks/useAppContext';
 import { formatDayAndTime } from '../../utils/timeFormat';
 import { formatAvailability, getRsvpState } from './eventLabels';

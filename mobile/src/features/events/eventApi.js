@@ -1,4 +1,5 @@
 import { baseApi, definePagedList, patchListItem } from '../../api/baseApi';
+import { cacheMutationResult } from '../../api/mutationResults';
 
 export const ATTENDEES_TAG = { type: 'Event', id: 'attendees' };
 const invalidatesTags = ['Event'];
@@ -19,10 +20,12 @@ export const eventApi = baseApi.injectEndpoints({
     }),
     updateEvent: build.mutation({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/events/${id}`, data }),
+      onQueryStarted: cacheMutationResult('getEvent'),
       invalidatesTags,
     }),
     cancelEvent: build.mutation({
       query: (id) => ({ method: 'POST', url: `/events/${id}/cancel` }),
+      onQueryStarted: cacheMutationResult('getEvent'),
       invalidatesTags,
     }),
     setRsvp: build.mutation({

@@ -1,5 +1,8 @@
+import { tz } from '@date-fns/tz';
 import { hasEventEnded, isEventFull } from '@fanlight/contracts/events';
+import { differenceInCalendarDays, isAfter } from 'date-fns';
 import { formatCount } from '../../utils/textFormat';
+import { formatDayLabel } from '../../utils/timeFormat';
 
 /** By the result of `getRsvpState`. The states `open` and `ended` have no pill. */
 export const RSVP_STATE_PILLS = {
@@ -24,6 +27,15 @@ export function getRsvpState(event, now = new Date()) {
 
 export function isEventClosed(event) {
   return ['cancelled', 'ended'].includes(getRsvpState(event));
+}
+
+/** `Happening now`, `Today`, `Tomorrow` or `In 3 days`, for an event that has not ended. */
+export function formatCountdown(event, timeZone, now = new Date()) {
+  if (isAfter(now, event.start)) {
+    return 'Happening now';
+  }
+  const dayCount = differenceInCalendarDays(event.start, now, { in: tz(timeZone) });
+  return dayCount > 1 ? `In ${dayCount} days` : formatDayLabel(event.start, timeZone, now);
 }
 
 /** `6 spots left`, `No spots left` or `Open to everyone` */

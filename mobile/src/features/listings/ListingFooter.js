@@ -1,11 +1,11 @@
-import { formatCost } from '../../utils/moneyFormat';
-import { useBuilding } from '../../hooks/useAppContext';
-import { ActionSummary } from '../../components/layout/ActionSummary';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
+import { ActionSummary } from '../../components/layout/ActionSummary';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
+import { useBuilding } from '../../hooks/useAppContext';
+import { formatCost } from '../../utils/moneyFormat';
 import { useStartConversationMutation } from '../conversations/conversationApi';
 import { useCurrentUser } from '../session/sessionSlice';
 import { listingApi, useMarkListingSoldMutation, useRelistListingMutation } from './listingApi';

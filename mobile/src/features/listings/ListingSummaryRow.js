@@ -1,10 +1,10 @@
-import { formatCost } from '../../utils/moneyFormat';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { ItemRow } from '../../components/ItemRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useBuilding } from '../../hooks/useAppContext';
 import { radii } from '../../styles/tokens';
+import { formatCost } from '../../utils/moneyFormat';
 import { joinDetails } from '../../utils/textFormat';
 import { CONDITION_LABELS, getListingStatusPill } from './listingLabels';
 import { ListingThumbnail } from './ListingThumbnail';
@@ -20,10 +20,7 @@ export function ListingSummaryRow({ listing }) {
       <ItemRow
         leading={<ListingThumbnail url={listing.thumbnailUrl} style={styles.thumbnail} />}
         title={listing.title}
-        subtitle={joinDetails(
-          formatCost(listing.priceCents, currency),
-          CONDITION_LABELS[listing.condition],
-        )}
+        subtitle={joinDetails(formatCost(listing.priceCents, currency), CONDITION_LABELS[listing.condition])}
         status={getListingStatusPill(listing)}
         onPress={listing.status === 'removed' ? undefined : openListing}
       />

@@ -1,4 +1,3 @@
-import { formatCost } from '../../utils/moneyFormat';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
@@ -6,6 +5,7 @@ import { Panel } from '../../components/Panel';
 import { StatusPill } from '../../components/StatusPill';
 import { useBuilding } from '../../hooks/useAppContext';
 import { radii, spacing } from '../../styles/tokens';
+import { formatCost } from '../../utils/moneyFormat';
 import { joinDetails } from '../../utils/textFormat';
 import { formatAge } from '../../utils/timeFormat';
 import { CONDITION_LABELS, getListingStatusPill, getPriceColor } from './listingLabels';
@@ -20,7 +20,9 @@ export function ListingTile({ listing }) {
     <Panel onPress={() => navigation.navigate('Listing', { id: listing.id })} style={styles.tile}>
       <ListingThumbnail url={listing.thumbnailUrls[0]} style={styles.thumbnail} />
       <View style={styles.details}>
-        <AppText variant="heading" color={getPriceColor(listing)}>{formatCost(listing.priceCents, currency)}</AppText>
+        <AppText variant="heading" color={getPriceColor(listing)}>
+          {formatCost(listing.priceCents, currency)}
+        </AppText>
         <AppText variant="control" numberOfLines={1}>
           {listing.title}
         </AppText>

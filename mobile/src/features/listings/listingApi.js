@@ -1,4 +1,5 @@
 import { baseApi, definePagedList } from '../../api/baseApi';
+import { cacheMutationResult } from '../../api/mutationResults';
 
 // Lets a deletion refresh the grid without refetching the deleted listing while its screen closes.
 const GRID_TAG = { type: 'Listing', id: 'LIST' };
@@ -18,14 +19,17 @@ export const listingApi = baseApi.injectEndpoints({
     }),
     updateListing: build.mutation({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/listings/${id}`, data }),
+      onQueryStarted: cacheMutationResult('getListing'),
       invalidatesTags,
     }),
     markListingSold: build.mutation({
       query: (id) => ({ method: 'POST', url: `/listings/${id}/mark-sold` }),
+      onQueryStarted: cacheMutationResult('getListing'),
       invalidatesTags,
     }),
     relistListing: build.mutation({
       query: (id) => ({ method: 'POST', url: `/listings/${id}/relist` }),
+      onQueryStarted: cacheMutationResult('getListing'),
       invalidatesTags,
     }),
     deleteListing: build.mutation({

@@ -1,8 +1,8 @@
-import { useModerationItem } from '../moderation/useModerationItem';
-import { useBlockItem } from '../blocks/useBlockItem';
-import { useActionMenu } from '../../components/sheets/useActionMenu';
 import { useNavigation } from '@react-navigation/native';
+import { useActionMenu } from '../../components/sheets/useActionMenu';
 import { useAction } from '../../hooks/useAction';
+import { useBlockItem } from '../blocks/useBlockItem';
+import { useModerationItem } from '../moderation/useModerationItem';
 import { useCurrentUser } from '../session/sessionSlice';
 import { useDeleteListingMutation } from './listingApi';
 

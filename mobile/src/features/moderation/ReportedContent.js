@@ -1,4 +1,3 @@
-import { formatCost } from '../../utils/moneyFormat';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -7,6 +6,7 @@ import { PhotoViewer } from '../../components/photos/PhotoViewer';
 import { PressArea } from '../../components/PressArea';
 import { useBuilding } from '../../hooks/useAppContext';
 import { colors, radii, spacing } from '../../styles/tokens';
+import { formatCost } from '../../utils/moneyFormat';
 import { joinDetails } from '../../utils/textFormat';
 
 function ThumbnailStrip({ thumbnailUrls, urls }) {

@@ -99,7 +99,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.primaryTint,
   },
-  firstPhotoButton: { flexDirection: 'row', gap: spacing.md, paddingLeft: spacing.md, paddingRight: spacing.lg },
+  firstPhotoButton: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
+  },
   nextPhotoButton: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
   text: { flex: 1 },
 });

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { pressButton, waitForRequest } from '../../../test/renderApp';
+import { pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
 import { renderFilledRequestForm } from '../../../test/requestFixtures';
 import { pickPhotos } from './pickPhotos';
 
@@ -136,5 +136,17 @@ describe('PhotoField without camera permission', () => {
     await pressButton('Send request');
 
     expect((await waitForRequest(backend, 'POST /requests')).body.photoIds).toEqual([]);
+  });
+});
+
+describe('photos of a post', () => {
+  it('clears the error of an empty post when a photo is added', async () => {
+    await renderApp({ screenName: 'PostForm' });
+    await pressButton('Post');
+    await screen.findByText('Write something or add a photo.');
+
+    await addPhotosFrom('Choose from library');
+
+    await waitFor(() => expect(screen.queryByText('Write something or add a photo.')).not.toBeOnTheScreen());
   });
 });

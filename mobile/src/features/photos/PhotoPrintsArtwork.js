@@ -15,8 +15,16 @@ function PhotoPrint({ transform, skyColor, hillColor }) {
 export function PhotoPrintsArtwork() {
   return (
     <Svg aria-hidden width={76} height={62}>
-      <PhotoPrint transform="translate(1 10) rotate(-11)" skyColor={artworkColors.lightBlue} hillColor={artworkColors.green} />
-      <PhotoPrint transform="translate(31 4) rotate(8)" skyColor={artworkColors.cream} hillColor={artworkColors.orange} />
+      <PhotoPrint
+        transform="translate(1 10) rotate(-11)"
+        skyColor={artworkColors.lightBlue}
+        hillColor={artworkColors.green}
+      />
+      <PhotoPrint
+        transform="translate(31 4) rotate(8)"
+        skyColor={artworkColors.cream}
+        hillColor={artworkColors.orange}
+      />
     </Svg>
   );
 }

@@ -1,12 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { useSheets } from '../../components/sheets/SheetProvider';
+import { MenuButton } from '../../components/MenuButton';
 import { useAction } from '../../hooks/useAction';
-import { colors } from '../../styles/tokens';
 import { useClosePollMutation, useDeletePollMutation } from './pollApi';
-
-const CLOSE_OPTION = { value: 'close', label: 'Close voting now', icon: 'timer-off-outline' };
-const DELETE_OPTION = { value: 'delete', label: 'Delete poll', icon: 'trash-can-outline', tone: 'danger' };
 
 const CLOSE_CONFIRMATION = {
   title: 'Close voting now?',
@@ -17,12 +11,12 @@ const CLOSE_CONFIRMATION = {
 const DELETE_CONFIRMATION = {
   title: 'Delete this poll?',
   message: 'The poll and its votes will be removed for everyone.',
-  confirmLabel: 'Delete',
+  confirmLabel: 'Yes, delete it',
+  cancelLabel: 'Keep poll',
   isDestructive: true,
 };
 
 export function PollMenuButton({ poll }) {
-  const { chooseOption } = useSheets();
   const [closePoll] = useClosePollMutation();
   const [deletePoll] = useDeletePollMutation();
   const [confirmClose] = useAction(() => closePoll(poll.id).unwrap(), {
@@ -34,28 +28,19 @@ export function PollMenuButton({ poll }) {
     successMessage: 'Poll deleted',
   });
 
-  async function showOptions() {
-    const options = poll.isClosed ? [DELETE_OPTION] : [CLOSE_OPTION, DELETE_OPTION];
-    const choice = await chooseOption({ title: 'Manage poll', options });
-    if (choice === 'close') {
-      await confirmClose();
-    } else if (choice === 'delete') {
-      await confirmDelete();
-    }
-  }
+  const closeItem = { label: 'Close voting now', icon: 'timer-off-outline', onSelect: confirmClose };
+  const deleteItem = {
+    label: 'Delete poll',
+    icon: 'trash-can-outline',
+    tone: 'danger',
+    onSelect: confirmDelete,
+  };
 
   return (
-    <IconButton
-      icon="dots-horizontal"
+    <MenuButton
       label={`Manage poll: ${poll.question}`}
-      color={colors.secondaryText}
-      onPress={showOptions}
-      style={styles.button}
+      title="Manage poll"
+      items={poll.isClosed ? [deleteItem] : [closeItem, deleteItem]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // Keeps the touch target without making the question's row taller.
-  button: { margin: -11 },
-});

@@ -1,13 +1,13 @@
-import { useMessageItem } from '../conversations/useMessageItem';
-import { useBlockItem } from '../blocks/useBlockItem';
-import { MenuButton } from '../../components/MenuButton';
-import { CommentRow } from '../comments/CommentRows';
 import { isManager } from '@fanlight/contracts/roles';
 import { memo } from 'react';
 import { useDispatch } from 'react-redux';
+import { MenuButton } from '../../components/MenuButton';
 import { useAction } from '../../hooks/useAction';
 import { useBuilding } from '../../hooks/useAppContext';
 import { formatAge } from '../../utils/timeFormat';
+import { useBlockItem } from '../blocks/useBlockItem';
+import { CommentRow } from '../comments/CommentRows';
+import { useMessageItem } from '../conversations/useMessageItem';
 import { useCurrentUser } from '../session/sessionSlice';
 import { patchCommentCount, useDeletePostCommentMutation } from './postApi';
 
@@ -52,7 +52,11 @@ export const PostComment = memo(function PostComment({ comment }) {
       comment={comment}
       timeText={formatAge(comment.createdAt, timeZone)}
       action={
-        <MenuButton label={`Options for the comment by ${comment.author.name}`} title="Comment options" items={menuItems} />
+        <MenuButton
+          label={`Options for the comment by ${comment.author.name}`}
+          title="Comment options"
+          items={menuItems}
+        />
       }
     />
   );

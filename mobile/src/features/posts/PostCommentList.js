@@ -1,9 +1,9 @@
-import { NoCommentsRow } from '../comments/CommentRows';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
 import { TextButton } from '../../components/TextButton';
 import { colors, spacing } from '../../styles/tokens';
+import { NoCommentsRow } from '../comments/CommentRows';
 import { PostComment } from './PostComment';
 
 /** `list` pages from the newest comment back, and is shown in reading order. */

@@ -50,7 +50,11 @@ function PostAttachments({ form }) {
   return (
     <>
       {hasPhotos && (
-        <PhotoTiles photos={photos} columnCount={COLUMN_COUNTS_BY_PHOTO_COUNT[photos.length]} onRemove={removePhoto} />
+        <PhotoTiles
+          photos={photos}
+          columnCount={COLUMN_COUNTS_BY_PHOTO_COUNT[photos.length]}
+          onRemove={removePhoto}
+        />
       )}
       {isDenied && <CameraDeniedNotice />}
       <View style={styles.toolbar}>

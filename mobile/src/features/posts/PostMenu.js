@@ -1,8 +1,8 @@
-import { useModerationItem } from '../moderation/useModerationItem';
-import { useMessageItem } from '../conversations/useMessageItem';
-import { useBlockItem } from '../blocks/useBlockItem';
 import { MenuButton } from '../../components/MenuButton';
 import { useAction } from '../../hooks/useAction';
+import { useBlockItem } from '../blocks/useBlockItem';
+import { useMessageItem } from '../conversations/useMessageItem';
+import { useModerationItem } from '../moderation/useModerationItem';
 import { useCurrentUser } from '../session/sessionSlice';
 import { useDeletePostMutation } from './postApi';
 

@@ -9,7 +9,11 @@ export function RequestComments({ comments }) {
     <RowGroup>
       {comments.length === 0 && <NoCommentsRow hint="Ask a question or add a detail below." />}
       {comments.map((comment) => (
-        <CommentRow key={comment.id} comment={comment} timeText={formatDayAndTime(comment.createdAt, timeZone)} />
+        <CommentRow
+          key={comment.id}
+          comment={comment}
+          timeText={formatDayAndTime(comment.createdAt, timeZone)}
+        />
       ))}
     </RowGroup>
   );

@@ -1,7 +1,7 @@
-import { SectionFilters } from '../../components/SectionFilters';
 import { isClosedStatus } from '@fanlight/contracts/requests';
 import { useState } from 'react';
 import { PagedList } from '../../components/lists/PagedList';
+import { SectionFilters } from '../../components/SectionFilters';
 import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
 import { useCurrentUser } from '../session/sessionSlice';
 import { NO_REQUEST_FILTER } from './requestApi';
@@ -56,11 +56,7 @@ export function RequestQueue({ createAction }) {
 
   return (
     <>
-      <SectionFilters
-          options={buildFilterOptions(counts)}
-          value={filterName}
-          onChange={setFilterName}
-        />
+      <SectionFilters options={buildFilterOptions(counts)} value={filterName} onChange={setFilterName} />
       <PagedList
         key={filterName}
         list={list}

@@ -1,16 +1,9 @@
 import { baseApi, definePagedList } from '../../api/baseApi';
+import { cacheMutationResult } from '../../api/mutationResults';
 
 export const REQUEST_TAGS = ['Request', 'Home'];
 /** The argument of `listRequests` for a resident's own requests, and for the whole queue of staff. */
 export const NO_REQUEST_FILTER = {};
-
-/** Shows a mutation's result before the refetch, so that no button offers a step that was just taken. */
-async function cacheUpdatedRequest({ id }, { dispatch, queryFulfilled }) {
-  const [result] = await Promise.allSettled([queryFulfilled]);
-  if (result.status === 'fulfilled') {
-    dispatch(baseApi.util.updateQueryData('getRequest', id, () => result.value.data));
-  }
-}
 
 export const requestApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -25,7 +18,7 @@ export const requestApi = baseApi.injectEndpoints({
     }),
     changeRequestStatus: build.mutation({
       query: ({ id, status }) => ({ method: 'POST', url: `/requests/${id}/status`, data: { status } }),
-      onQueryStarted: cacheUpdatedRequest,
+      onQueryStarted: cacheMutationResult('getRequest'),
       invalidatesTags: REQUEST_TAGS,
     }),
     assignRequest: build.mutation({
@@ -34,7 +27,7 @@ export const requestApi = baseApi.injectEndpoints({
         url: `/requests/${id}/assign`,
         data: { assigneeId },
       }),
-      onQueryStarted: cacheUpdatedRequest,
+      onQueryStarted: cacheMutationResult('getRequest'),
       invalidatesTags: REQUEST_TAGS,
     }),
     addRequestComment: build.mutation({

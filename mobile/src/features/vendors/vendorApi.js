@@ -1,4 +1,5 @@
 import { baseApi, definePagedList } from '../../api/baseApi';
+import { cacheMutationResult } from '../../api/mutationResults';
 
 const LIST_TAG = { type: 'Vendor', id: 'list' };
 
@@ -15,6 +16,7 @@ export const vendorApi = baseApi.injectEndpoints({
     }),
     updateVendor: build.mutation({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/vendors/${id}`, data }),
+      onQueryStarted: cacheMutationResult('getVendor'),
       invalidatesTags: ['Vendor'],
     }),
     deleteVendor: build.mutation({

@@ -1,4 +1,4 @@
-import { amenitySchema, MAX_FEE_CENTS } from '@fanlight/contracts/amenities';
+import { AMENITY_SCENES, amenitySchema, MAX_FEE_CENTS } from '@fanlight/contracts/amenities';
 import { buildAmountInputField, formatAmountInput } from '@fanlight/contracts/money';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
@@ -6,9 +6,9 @@ import { Notice } from '../../components/Notice';
 import { announceSuccess } from '../../components/toasts';
 import { useCreateAmenityMutation, useUpdateAmenityMutation } from '../../features/amenities/amenityApi';
 import { BookingRuleFields } from '../../features/amenities/BookingRuleFields';
-import { SceneField } from '../../features/amenities/SceneField';
 import { PhotoField } from '../../features/photos/PhotoField';
 import { buildFormPhotos, usePhotoUploader } from '../../features/photos/uploadPhotos';
+import { SceneField } from '../../features/scenes/SceneField';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const formSchema = amenitySchema.shape({
@@ -66,7 +66,7 @@ export function AmenityFormScreen({ navigation, route }) {
     >
       {amenity && <Notice message="Existing bookings keep their time, fee and cancellation deadline." />}
       <TextField form={form} name="name" label="Name" placeholder="Roof terrace" />
-      <SceneField form={form} />
+      <SceneField form={form} scenes={AMENITY_SCENES} />
       <PhotoField form={form} label="Or use a photo" maxCount={1} />
       <TextField
         form={form}

@@ -50,7 +50,9 @@ function BookableAmenity({ amenity, onRefresh }) {
   const now = useCurrentTime(POLLING_INTERVAL_MS);
   const openMenu = useAmenityMenu(amenity);
   const { firstDate, lastDate, defaultDate } = getBookableDates(amenity, timeZone, now);
-  const [date, setDate] = useState(defaultDate);
+  const [selectedDate, setSelectedDate] = useState(defaultDate);
+  // The range moves at midnight, and when a manager edits the amenity.
+  const date = selectedDate >= firstDate && selectedDate <= lastDate ? selectedDate : defaultDate;
   const [selectedStart, setSelectedStart] = useState(null);
   const slotQuery = useCachedQuery(
     amenityApi.endpoints.listSlots,
@@ -83,7 +85,7 @@ function BookableAmenity({ amenity, onRefresh }) {
         lastDate={lastDate}
         today={getCalendarDate(now, timeZone)}
         value={date}
-        onChange={setDate}
+        onChange={setSelectedDate}
         isDateClosed={(stripDate) => isClosedOnDate(amenity, stripDate, timeZone)}
       />
       {closures.map((closure) => (

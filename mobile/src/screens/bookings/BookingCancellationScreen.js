@@ -1,20 +1,17 @@
 import { cancellationSchema } from '@fanlight/contracts/bookings';
-import { formatMoney } from '@fanlight/contracts/money';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { TextField } from '../../components/forms/TextField';
-import { ItemRow } from '../../components/ItemRow';
-import { RowGroup } from '../../components/RowGroup';
+import { SuggestionField } from '../../components/forms/SuggestionField';
 import { announceSuccess } from '../../components/toasts';
-import { SCENE_DETAILS } from '../../features/amenities/amenityLabels';
 import { useCancelAmenityBookingMutation } from '../../features/bookings/bookingApi';
-import { ResidentBookingRow } from '../../features/bookings/ResidentBookingRow';
-import { useBuilding } from '../../hooks/useAppContext';
+import { BookingTile } from '../../features/bookings/BookingTile';
+import { CancellationEffects } from '../../features/bookings/CancellationEffects';
 import { useSaveForm } from '../../hooks/useSaveForm';
+
+const REASON_SUGGESTIONS = ['Urgent repair', 'Bad weather', 'As you asked'];
 
 /** A manager cancels someone else's `params.booking`. */
 export function BookingCancellationScreen({ navigation, route }) {
   const { booking } = route.params;
-  const { currency } = useBuilding();
   const [cancelAmenityBooking] = useCancelAmenityBookingMutation();
   const form = useSaveForm({
     schema: cancellationSchema,
@@ -28,27 +25,17 @@ export function BookingCancellationScreen({ navigation, route }) {
 
   return (
     <FormScreen title="Cancel booking" form={form} submitLabel="Cancel and notify" submitVariant="danger">
-      <RowGroup>
-        <ResidentBookingRow booking={booking} />
-        <ItemRow
-          icon={SCENE_DETAILS[booking.amenityScene].icon}
-          title={booking.amenityName}
-          subtitle={
-            booking.paymentId
-              ? `${formatMoney(booking.feeCents, currency)} will be refunded`
-              : 'Nothing to refund'
-          }
-        />
-      </RowGroup>
-      <TextField
+      <BookingTile booking={booking} />
+      <SuggestionField
         form={form}
         name="reason"
         label="Reason"
         isOptional
         multiline
-        placeholder="We need the space for an urgent repair."
-        hint={`${booking.user.name} sees this in the notification.`}
+        placeholder="Pick one below or type your own"
+        suggestions={REASON_SUGGESTIONS}
       />
+      <CancellationEffects booking={booking} />
     </FormScreen>
   );
 }

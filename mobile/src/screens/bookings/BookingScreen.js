@@ -9,7 +9,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TextButton } from '../../components/TextButton';
 import { bookingApi } from '../../features/bookings/bookingApi';
 import { BookingDetails } from '../../features/bookings/BookingDetails';
-import { getBookingPhase } from '../../features/bookings/bookingLabels';
+import { getBookingPhase, isBookingActive } from '../../features/bookings/bookingLabels';
 import { BookingStatusPanel } from '../../features/bookings/BookingStatusPanel';
 import { CancelOwnBookingButton } from '../../features/bookings/CancelOwnBookingButton';
 import { PayFeeButton } from '../../features/bookings/PayFeeButton';
@@ -38,7 +38,7 @@ function LoadedBooking({ booking, isNew, navigation, onRefresh }) {
   const phase = getBookingPhase(booking);
   const [initialPhase] = useState(phase);
   const isOwner = booking.userId === user.id;
-  const isActive = phase === 'unpaid' || phase === 'confirmed';
+  const isActive = isBookingActive(booking);
   const isJustConfirmed = isOwner && phase === 'confirmed' && (isNew || initialPhase === 'unpaid');
   const hasFooter = isOwner && (phase !== 'confirmed' || isJustConfirmed);
 

@@ -6,10 +6,9 @@ import { PagedList } from '../../components/lists/PagedList';
 import { TextButton } from '../../components/TextButton';
 import { DeckChairArtwork } from '../../features/amenities/DeckChairArtwork';
 import { bookingApi } from '../../features/bookings/bookingApi';
-import { BookingRow } from '../../features/bookings/BookingRow';
-import { useBuilding } from '../../hooks/useAppContext';
+import { BookingTile } from '../../features/bookings/BookingTile';
 import { useCachedList } from '../../hooks/useCachedQuery';
-import { formatDayLabel } from '../../utils/timeFormat';
+import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
 
 const EMPTY_TEXTS_BY_FILTER = {
   upcoming: { title: 'Nothing booked yet', hint: 'Pick a space and a time that suits you.' },
@@ -17,17 +16,18 @@ const EMPTY_TEXTS_BY_FILTER = {
   cancelled: { title: 'No cancelled bookings', hint: 'Cancellations and their refunds show here.' },
 };
 
-function renderBooking(booking) {
-  return <BookingRow booking={booking} />;
-}
-
 export function BookingsScreen({ navigation }) {
-  const { timeZone } = useBuilding();
   const [filter, setFilter] = useState('upcoming');
   const list = useCachedList(bookingApi.endpoints.listBookings, { filter });
-  const getSectionTitle = useCallback((booking) => formatDayLabel(booking.start, timeZone), [timeZone]);
+  const counts = useLastDefinedValue(list.firstPage?.counts);
+  const renderBooking = useCallback(
+    (booking) => (
+      <BookingTile booking={booking} onPress={() => navigation.navigate('Booking', { id: booking.id })} />
+    ),
+    [navigation],
+  );
   const filterOptions = [
-    { value: 'upcoming', label: 'Upcoming', count: list.firstPage?.counts.upcoming },
+    { value: 'upcoming', label: 'Upcoming', count: counts?.upcoming },
     { value: 'past', label: 'Past' },
     { value: 'cancelled', label: 'Cancelled' },
   ];
@@ -47,8 +47,8 @@ export function BookingsScreen({ navigation }) {
       <PagedList
         key={filter}
         list={list}
+        layout="cards"
         renderItem={renderBooking}
-        getSectionTitle={getSectionTitle}
         empty={{ ...EMPTY_TEXTS_BY_FILTER[filter], artwork: <DeckChairArtwork />, action: bookAction }}
       />
     </Screen>

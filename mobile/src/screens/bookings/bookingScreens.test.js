@@ -46,6 +46,16 @@ describe('paying', () => {
     expect(await screen.findByText('You’re booked!')).toBeVisible();
   });
 
+  it('shows the confirmation when the refetch after paying fails', async () => {
+    const { backend } = await renderBooking(buildHold(), { routes: { [PAY_ROUTE]: PAID_BOOKING } });
+    await screen.findByText('Waiting for payment');
+    backend.setRoute(BOOKING_ROUTE, buildErrorResponse(503, { code: 'unavailable', message: 'Try later.' }));
+
+    await pressButton('Pay $40');
+
+    expect(await screen.findByText('You’re booked!')).toBeVisible();
+  });
+
   it('offers a retry after a decline', async () => {
     const decline = buildErrorResponse(402, {
       code: 'payment_declined',

@@ -1,24 +1,26 @@
 import { groupNameSchema } from '@fanlight/contracts/conversations';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { TextField } from '../../components/forms/TextField';
+import { SuggestionField } from '../../components/forms/SuggestionField';
+import { SectionHeading } from '../../components/SectionHeading';
 import { announceSuccess } from '../../components/toasts';
 import {
   useRenameGroupMutation,
   useStartConversationMutation,
 } from '../../features/conversations/conversationApi';
+import { GroupPreview } from '../../features/conversations/GroupPreview';
 import { NeighborRow } from '../../features/conversations/NeighborRow';
+import { useCurrentUser } from '../../features/session/sessionSlice';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { formatCount } from '../../utils/textFormat';
+
+const NAME_SUGGESTIONS = ['Our floor', 'Dog walkers', 'Book club', 'Parents'];
 
 /** Renames `params.group`, or creates a group with `params.people`. */
-export function GroupFormScreen({
-  navigation,
-  route: {
-    params: { group, people = group.members },
-  },
-}) {
+export function GroupFormScreen({ navigation, route }) {
+  const { group, people } = route.params;
+  const user = useCurrentUser();
+  const members = group ? group.members : [user, ...people];
   const [startConversation] = useStartConversationMutation();
   const [renameGroup] = useRenameGroupMutation();
 
@@ -32,16 +34,19 @@ export function GroupFormScreen({
     navigation.navigate('Thread', { id: conversation.id, conversation });
   }
 
+  function saveGroup({ name }) {
+    return group
+      ? renameGroup({ id: group.id, name }).unwrap()
+      : startConversation({ name, memberIds: people.map(({ id }) => id) }).unwrap();
+  }
+
   const form = useSaveForm({
     schema: groupNameSchema,
     defaultValues: { name: group?.name ?? '' },
-    onSave: ({ name }) =>
-      (group
-        ? renameGroup({ id: group.id, name })
-        : startConversation({ name, memberIds: people.map(({ id }) => id) })
-      ).unwrap(),
+    onSave: saveGroup,
     onSaved: group ? showRenamedGroup : showNewGroup,
   });
+  const typedName = useWatch({ control: form.control, name: 'name' });
 
   return (
     <FormScreen
@@ -49,21 +54,20 @@ export function GroupFormScreen({
       form={form}
       submitLabel={group ? 'Save name' : 'Create group'}
     >
-      <TextField
+      <GroupPreview name={typedName.trim() || 'Name your group'} members={members} />
+      <SuggestionField
         form={form}
         name="name"
         label="Group name"
-        placeholder="Dog walkers, Floor 12…"
-        hint="Everyone in the group sees this name."
+        placeholder="Pick one below or type your own"
+        suggestions={NAME_SUGGESTIONS}
         returnKeyType="done"
         onSubmitEditing={form.submitForm}
       />
       <View>
-        <AppText variant="bodyStrong">
-          {group ? 'Members' : `You and ${formatCount(people.length, 'neighbor')}`}
-        </AppText>
-        {people.map((person) => (
-          <NeighborRow key={person.id} person={person} />
+        <SectionHeading title="Members" />
+        {members.map((person) => (
+          <NeighborRow key={person.id} person={person} status={person.id === user.id && { label: 'You' }} />
         ))}
       </View>
     </FormScreen>

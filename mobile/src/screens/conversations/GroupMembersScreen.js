@@ -29,7 +29,8 @@ function CandidateRow({ person, isMember, isSelected, onToggle }) {
 }
 
 /** Chooses people to add to `params.group`, or the members of a new group. */
-export function GroupMembersScreen({ navigation, route: { params: { group } = {} } }) {
+export function GroupMembersScreen({ navigation, route }) {
+  const group = route.params?.group;
   const [people, setPeople] = useState([]);
   const [addGroupMembers] = useAddGroupMembersMutation();
   const [addPeople, isAdding] = useAction(

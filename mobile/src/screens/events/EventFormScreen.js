@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { eventSchema } from '@fanlight/contracts/events';
+import { DEFAULT_EVENT_SCENE, EVENT_SCENES, eventSchema } from '@fanlight/contracts/events';
 import { addHours, addWeeks, setHours, startOfHour } from 'date-fns';
 import { useState } from 'react';
 import { DateTimeRangeFields } from '../../components/forms/DateTimeField';
@@ -8,6 +8,7 @@ import { TextField } from '../../components/forms/TextField';
 import { Notice } from '../../components/Notice';
 import { announceSuccess } from '../../components/toasts';
 import { useCreateEventMutation, useUpdateEventMutation } from '../../features/events/eventApi';
+import { SceneField } from '../../features/scenes/SceneField';
 import { useBuilding } from '../../hooks/useAppContext';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
@@ -20,6 +21,7 @@ function buildDefaultValues(event, timeZone) {
   return {
     title: event?.title ?? '',
     place: event?.place ?? '',
+    scene: event?.scene ?? DEFAULT_EVENT_SCENE,
     description: event?.description ?? '',
     capacity: String(event?.capacity ?? ''),
     start: event ? new Date(event.start) : defaultStart,
@@ -61,6 +63,7 @@ export function EventFormScreen({ navigation, route }) {
         placeholder="Lounge, lobby or roof"
         returnKeyType="done"
       />
+      <SceneField form={form} scenes={EVENT_SCENES} />
       <DateTimeRangeFields form={form} startName="start" startLabel="Starts" endName="end" endLabel="Ends" />
       <TextField
         form={form}
@@ -70,7 +73,14 @@ export function EventFormScreen({ navigation, route }) {
         placeholder="No limit"
         inputMode="numeric"
       />
-      <TextField form={form} name="description" label="About" isOptional multiline />
+      <TextField
+        form={form}
+        name="description"
+        label="About"
+        placeholder="What to expect and what to bring"
+        isOptional
+        multiline
+      />
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { isManager } from '@fanlight/contracts/roles';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { QueryScreen } from '../../components/layout/QueryScreen';
@@ -6,13 +7,16 @@ import { Notice } from '../../components/Notice';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TextButton } from '../../components/TextButton';
 import { eventApi, useCancelEventMutation } from '../../features/events/eventApi';
-import { PartyArtwork } from '../../features/events/EventArtwork';
 import { EventDetails } from '../../features/events/EventDetails';
+import { EventHeading } from '../../features/events/EventHeading';
 import { getRsvpState, isEventClosed } from '../../features/events/eventLabels';
 import { RsvpFooter } from '../../features/events/RsvpFooter';
+import { ScenePicture } from '../../features/scenes/ScenePicture';
 import { useCurrentUser } from '../../features/session/sessionSlice';
 import { useAction } from '../../hooks/useAction';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+
+const HERO_HEIGHT = 216;
 
 const NOTICES_BY_RSVP_STATE = {
   attending: { tone: 'success', icon: 'bell-outline', message: 'We will tell you if the plans change.' },
@@ -46,14 +50,14 @@ function EventContent({ event, navigation, onRefresh }) {
   return (
     <HeroScreen
       title={event.title}
-      hero={<PartyArtwork />}
+      hero={<ScenePicture scene={event.scene} style={StyleSheet.absoluteFill} />}
+      heroHeight={HERO_HEIGHT}
+      offlineHint="Reconnect to RSVP"
       headerAction={isEditable && { icon: 'pencil-outline', label: 'Edit event', onPress: openForm }}
       footer={!isClosed && <RsvpFooter event={event} />}
       onRefresh={onRefresh}
     >
-      <AppText role="heading" variant="display">
-        {event.title}
-      </AppText>
+      <EventHeading event={event} />
       {notice && <Notice {...notice} />}
       <EventDetails event={event} onOpenAttendees={canManage ? openAttendees : undefined} />
       {event.description !== null && (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns';
 import { buildErrorResponse, buildPage } from '../../../test/fakeBackend';
 import { fillField, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
@@ -8,6 +8,7 @@ const EVENT = {
   id: 'event-1',
   title: 'Winter social',
   place: 'Lounge',
+  scene: 'party',
   description: null,
   start: addHours(new Date(), 24).toISOString(),
   end: addHours(new Date(), 26).toISOString(),
@@ -125,6 +126,16 @@ describe('EventFormScreen', () => {
     await pressButton('Save changes');
 
     expect((await waitForRequest(backend, 'PATCH /events/event-1')).body.capacity).toBeNull();
+  });
+
+  it('sends the chosen scene', async () => {
+    const { backend } = await renderEvent({ user: MANAGER, routes: { 'PATCH /events/event-1': EVENT } });
+    await pressButton('Edit event');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Kitchen' }));
+
+    await pressButton('Save changes');
+
+    expect((await waitForRequest(backend, 'PATCH /events/event-1')).body.scene).toBe('kitchen');
   });
 
   it('opens the event after publishing it', async () => {

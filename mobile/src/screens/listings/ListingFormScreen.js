@@ -31,8 +31,8 @@ function buildDefaultValues(listing) {
 }
 
 /** Edits `params.listing`, or creates a listing. */
-export function ListingFormScreen({ navigation, route: { params = {} } }) {
-  const { listing } = params;
+export function ListingFormScreen({ navigation, route }) {
+  const listing = route.params?.listing;
   const { currency } = useBuilding();
   const uploadPhotos = usePhotoUploader();
   const [createListing] = useCreateListingMutation();
@@ -56,7 +56,12 @@ export function ListingFormScreen({ navigation, route: { params = {} } }) {
       form={form}
       submitLabel={listing ? 'Save changes' : 'Publish listing'}
     >
-      <PhotoField form={form} maxCount={MAX_LISTING_PHOTO_COUNT} hasCover emptyHint={`Up to ${MAX_LISTING_PHOTO_COUNT}. The first is the cover.`} />
+      <PhotoField
+        form={form}
+        maxCount={MAX_LISTING_PHOTO_COUNT}
+        hasCover
+        emptyHint={`Up to ${MAX_LISTING_PHOTO_COUNT}. The first is the cover.`}
+      />
       <TextField
         form={form}
         name="title"

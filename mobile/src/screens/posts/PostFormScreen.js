@@ -25,7 +25,11 @@ export function PostFormScreen({ navigation }) {
   useDiscardConfirmation(form);
 
   return (
-    <Screen title="New post" offlineHint="Reconnect to post" footer={<SubmitButton form={form} label="Post" />}>
+    <Screen
+      title="New post"
+      offlineHint="Reconnect to post"
+      footer={<SubmitButton form={form} label="Post" />}
+    >
       <ScrollContent>
         <PostEditor form={form} />
         <PostTemplates form={form} />

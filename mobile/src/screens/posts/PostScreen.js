@@ -1,4 +1,3 @@
-import { useScrollToSentComment } from '../../features/comments/useScrollToSentComment';
 import { MAX_POST_COMMENT_LENGTH } from '@fanlight/contracts/posts';
 import { useDispatch } from 'react-redux';
 import { Composer } from '../../components/Composer';
@@ -6,6 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SectionHeading } from '../../components/SectionHeading';
 import { QueryContent } from '../../components/states/QueryContent';
+import { useScrollToSentComment } from '../../features/comments/useScrollToSentComment';
 import { patchCommentCount, postApi, useCreatePostCommentMutation } from '../../features/posts/postApi';
 import { PostCommentList } from '../../features/posts/PostCommentList';
 import { PostPanel } from '../../features/posts/PostPanel';

@@ -249,6 +249,23 @@ describe('PostFormScreen', () => {
     expect(await screen.findByText('Write something or add a photo.')).toBeVisible();
   });
 
+  it('fills the text from a template', async () => {
+    await renderApp({ screenName: 'PostForm' });
+
+    await pressButton('Ask to borrow');
+
+    expect(await screen.findByDisplayValue('Could anyone lend me')).toBeVisible();
+  });
+
+  it('asks before discarding a draft', async () => {
+    await renderApp({ screenName: 'PostForm' });
+    await fillField('Your post', 'Hello');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('returns to a feed that shows the new post', async () => {
     const newPost = buildPost({ id: 'post-2', author: RESIDENT, text: 'Board games on Thursday?' });
     const { backend } = await renderFeed({ routes: { 'POST /posts': newPost } });

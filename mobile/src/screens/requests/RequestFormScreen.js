@@ -66,7 +66,11 @@ export function RequestFormScreen({ navigation }) {
         label="Permission to enter"
         hint="Staff may go in if no one is home."
       />
-      <PhotoField form={form} maxCount={MAX_REQUEST_PHOTO_COUNT} emptyHint={`Up to ${MAX_REQUEST_PHOTO_COUNT}. They help staff bring the right parts.`} />
+      <PhotoField
+        form={form}
+        maxCount={MAX_REQUEST_PHOTO_COUNT}
+        emptyHint={`Up to ${MAX_REQUEST_PHOTO_COUNT}. They help staff bring the right parts.`}
+      />
     </FormScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { useScrollToSentComment } from '../../features/comments/useScrollToSentComment';
 import {
   isClosedStatus,
   isValidStatusTransition,
@@ -10,6 +9,7 @@ import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { SectionHeading } from '../../components/SectionHeading';
+import { useScrollToSentComment } from '../../features/comments/useScrollToSentComment';
 import { requestApi, useAddRequestCommentMutation } from '../../features/requests/requestApi';
 import { RequestComments } from '../../features/requests/RequestComments';
 import { RequestParticipants } from '../../features/requests/RequestParticipants';

@@ -1,10 +1,10 @@
-import { BusinessFields, ContactFields, DealFields } from '../../features/vendors/VendorFields';
 import { formatContactUrl } from '@fanlight/contracts/contactUrls';
 import { vendorSchema } from '@fanlight/contracts/vendors';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField } from '../../components/forms/SwitchField';
 import { announceSuccess } from '../../components/toasts';
 import { useCreateVendorMutation, useUpdateVendorMutation } from '../../features/vendors/vendorApi';
+import { BusinessFields, ContactFields, DealFields } from '../../features/vendors/VendorFields';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 function buildDefaultValues(vendor) {

@@ -1,7 +1,7 @@
-import { SectionFilters } from '../../components/SectionFilters';
 import { isManager } from '@fanlight/contracts/roles';
 import { useState } from 'react';
 import { PagedList } from '../../components/lists/PagedList';
+import { SectionFilters } from '../../components/SectionFilters';
 import { useCurrentUser } from '../../features/session/sessionSlice';
 import { StorefrontArtwork } from '../../features/vendors/StorefrontArtwork';
 import { vendorApi } from '../../features/vendors/vendorApi';
@@ -39,11 +39,7 @@ export function VendorsScreen({ navigation }) {
   return (
     <>
       {categories.length > 1 && (
-        <SectionFilters
-            options={buildCategoryOptions(categories)}
-            value={category}
-            onChange={setCategory}
-          />
+        <SectionFilters options={buildCategoryOptions(categories)} value={category} onChange={setCategory} />
       )}
       <PagedList
         key={category}

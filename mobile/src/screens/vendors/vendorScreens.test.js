@@ -133,6 +133,14 @@ describe('VendorFormScreen', () => {
     });
   });
 
+  it('previews the typed deal', async () => {
+    await renderForm();
+
+    await fillField('Deal', 'First walk free');
+
+    expect(await screen.findByText('First walk free')).toBeVisible();
+  });
+
   it('refuses a contact that is not a number, email address or website', async () => {
     await renderForm({ vendor: BAKERY });
     await fillField('Contact', 'ask at the desk');

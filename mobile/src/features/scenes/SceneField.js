@@ -1,4 +1,3 @@
-import { AMENITY_SCENES } from '@fanlight/contracts/amenities';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -7,15 +6,16 @@ import { FieldFrame } from '../../components/forms/FieldFrame';
 import { IconCircle } from '../../components/IconCircle';
 import { PressArea } from '../../components/PressArea';
 import { colors, radii, spacing } from '../../styles/tokens';
-import { SCENE_DETAILS } from './amenityLabels';
-import { AmenityPicture } from './AmenityPicture';
+import { SCENE_LABELS } from './sceneLabels';
+import { ScenePicture } from './ScenePicture';
 
-export function SceneField({ form }) {
+/** The form's `scene`, one of `scenes`. */
+export function SceneField({ form, scenes }) {
   const { field } = useController({ control: form.control, name: 'scene' });
   return (
     <FieldFrame label="Picture">
       <View role="radiogroup" aria-label="Picture" style={styles.options}>
-        {AMENITY_SCENES.map((scene) => {
+        {scenes.map((scene) => {
           const isSelected = scene === field.value;
           return (
             <PressArea
@@ -25,14 +25,14 @@ export function SceneField({ form }) {
               onPress={() => field.onChange(scene)}
               style={[styles.option, isSelected && controlStyles.active]}
             >
-              <AmenityPicture scene={scene} style={styles.picture} />
+              <ScenePicture scene={scene} style={styles.picture} />
               <AppText
                 variant="label"
                 align="center"
                 color={isSelected ? colors.primary : colors.text}
                 style={styles.label}
               >
-                {SCENE_DETAILS[scene].label}
+                {SCENE_LABELS[scene].label}
               </AppText>
               {isSelected && (
                 <View style={styles.checkMark}>

@@ -2,12 +2,14 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Photo } from '../../components/photos/Photo';
-import { GymScene } from './scenes/GymScene';
-import { LoungeScene } from './scenes/LoungeScene';
-import { MeetingScene } from './scenes/MeetingScene';
-import { PoolScene } from './scenes/PoolScene';
-import { SuiteScene } from './scenes/SuiteScene';
-import { TerraceScene } from './scenes/TerraceScene';
+import { GymScene } from './drawings/GymScene';
+import { KitchenScene } from './drawings/KitchenScene';
+import { LoungeScene } from './drawings/LoungeScene';
+import { MeetingScene } from './drawings/MeetingScene';
+import { PartyScene } from './drawings/PartyScene';
+import { PoolScene } from './drawings/PoolScene';
+import { SuiteScene } from './drawings/SuiteScene';
+import { TerraceScene } from './drawings/TerraceScene';
 
 const COMPONENTS_BY_SCENE = {
   lounge: LoungeScene,
@@ -16,10 +18,12 @@ const COMPONENTS_BY_SCENE = {
   pool: PoolScene,
   suite: SuiteScene,
   meeting: MeetingScene,
+  party: PartyScene,
+  kitchen: KitchenScene,
 };
 
 /** The illustration of `scene` shows until the photo loads, and when there is none. */
-export const AmenityPicture = memo(function AmenityPicture({ scene, imageUrl, style }) {
+export const ScenePicture = memo(function ScenePicture({ scene, imageUrl, style }) {
   const Scene = COMPONENTS_BY_SCENE[scene];
   return (
     <View aria-hidden style={[styles.frame, style]}>

@@ -1,6 +1,6 @@
-import { buildImage } from '@fanlight/server/test/uploadFixtures.js';
 import { fillField, getButton, getText, pressButton, pressTab, setOffline } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
+import { addPhotos } from '../support/photos.js';
 
 const DESCRIPTION = 'Water is dripping from the bathroom ceiling.';
 
@@ -10,17 +10,6 @@ async function fillRequestForm(page) {
   await page.getByRole('radio', { name: 'Plumbing' }).click();
   await fillField(page, 'Description', DESCRIPTION);
   await page.getByRole('radio', { name: 'Urgent' }).click();
-}
-
-async function addLibraryPhoto(page) {
-  const buffer = await buildImage({ width: 640, height: 480 }).png().toBuffer();
-  await pressButton(page, 'Add photo');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose from library'),
-  ]);
-  await fileChooser.setFiles({ name: 'ceiling.png', mimeType: 'image/png', buffer });
-  await getButton(page, 'Remove photo 1').waitFor();
 }
 
 function openRequest(page) {
@@ -51,7 +40,7 @@ test('a request made offline is sent with its photo after reconnection', async (
   const page = await openApp('amara');
   await fillRequestForm(page);
   await setOffline(page, true);
-  await addLibraryPhoto(page);
+  await addPhotos(page);
   await pressButton(page, 'Send request');
   await getText(page, 'Pending').waitFor();
 
@@ -66,7 +55,7 @@ test('a request made offline is sent with its photo after reconnection', async (
 test('a request whose response was lost exists once after a restart', async ({ openApp, backend }) => {
   const page = await openApp('amara');
   await fillRequestForm(page);
-  await addLibraryPhoto(page);
+  await addPhotos(page);
   await page.route('**/requests', async (route) => {
     await route.fetch();
     await route.abort();

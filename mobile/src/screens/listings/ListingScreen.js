@@ -58,7 +58,13 @@ function ListingDetails({ listing, onRefresh }) {
   return (
     <HeroScreen
       title={listing.title}
-      hero={<ListingGallery urls={listing.photoUrls} height={heroHeight + insets.top} />}
+      hero={
+        <ListingGallery
+          key={listing.photoIds.join()}
+          urls={listing.photoUrls}
+          height={heroHeight + insets.top}
+        />
+      }
       heroHeight={heroHeight}
       headerAction={{ icon: 'dots-horizontal', label: 'Listing options', onPress: openMenu }}
       footer={<ListingFooter listing={listing} />}

@@ -79,6 +79,18 @@ describe('PollsScreen', () => {
     expect(screen.getAllByText('0%')).toHaveLength(2);
   });
 
+  it('marks the leading option when the phone holds no choice', async () => {
+    await renderPolls(buildPoll({ votes: [1, 3], totalVotes: 4, isClosed: true }));
+
+    expect(screen.getByLabelText('6 AM · 75% · 3 votes · Most votes')).toBeVisible();
+  });
+
+  it('marks no leading option when there are no votes', async () => {
+    await renderPolls(buildPoll({ votes: [0, 0], totalVotes: 0, isClosed: true }));
+
+    expect(screen.queryByLabelText(/Most votes/)).toBeNull();
+  });
+
   it('offers a resident no manager action', async () => {
     await renderPolls(buildPoll());
 

@@ -47,9 +47,7 @@ export function RequestFormScreen({ navigation }) {
       submitLabel="Send request"
       offlineHint="Requests send when you reconnect"
     >
-      {isStaff && (
-        <ResidentField form={form} label="Resident" hint="Leave empty to file it in your own name." />
-      )}
+      {isStaff && <ResidentField form={form} isOptional hint="Leave empty to file it in your own name." />}
       <RequestCategoryField form={form} label="What needs fixing?" />
       <TextField
         multiline

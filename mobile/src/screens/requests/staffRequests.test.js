@@ -43,6 +43,20 @@ describe('RequestFormScreen for staff', () => {
 
     expect((await waitForRequest(backend, 'POST /requests')).body.residentId).toBe(RESIDENT.id);
   });
+
+  it('sends no resident after the choice is cleared', async () => {
+    const { backend } = await renderFilledRequestForm({
+      user: STAFF,
+      routes: { 'GET /users/residents': buildPage([RESIDENT]) },
+    });
+    await pressButton('Resident: Choose a resident');
+    await pressButton(RESIDENT.name);
+    await pressButton('Clear resident');
+
+    await pressButton('Send request');
+
+    expect((await waitForRequest(backend, 'POST /requests')).body.residentId).toBeNull();
+  });
 });
 
 describe('RequestScreen for staff', () => {

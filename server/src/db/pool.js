@@ -2,6 +2,8 @@ import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { Pool } from 'pg';
 
 const MAX_CONNECTION_COUNT = 16;
+// Enough for Home's parallel queries, so a request after a quiet period neither connects nor prepares again.
+const MIN_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 // PostgreSQL cancels a slow statement. The client's own timeout covers a database that does not respond at all.
@@ -14,6 +16,7 @@ const IDLE_POLL_INTERVAL_MS = 20;
 export function createPool(databaseUrl, logger) {
   const pool = new Pool({
     connectionString: databaseUrl,
+    min: MIN_CONNECTION_COUNT,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,

@@ -1,6 +1,10 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
 const SECONDS_PER_DAY = 86_400;
+const MAX_CACHED_URL_COUNT = 10_000;
+
+// A page of a list holds up to 260 URLs, and every reader of that page gets the same ones.
+const cachedUrls = new Map();
 
 function computeSignature(config, { uploadId, variant, expires }) {
   return createHmac('sha256', config.jwtSecret)
@@ -15,8 +19,19 @@ function signUrl({ config, clock }, uploadId, variant) {
   }
   const dayIndex = Math.floor(clock.now().getTime() / 1000 / SECONDS_PER_DAY);
   const expires = (dayIndex + 2) * SECONDS_PER_DAY;
+  const cacheKey = `${uploadId}/${variant}`;
+  const cachedUrl = cachedUrls.get(cacheKey);
+  if (cachedUrl?.expires === expires && cachedUrl.config === config) {
+    return cachedUrl.url;
+  }
+
   const signature = computeSignature(config, { uploadId, variant, expires });
-  return `/uploads/${uploadId}/${variant}?expires=${expires}&signature=${signature}`;
+  const url = `/uploads/${uploadId}/${variant}?expires=${expires}&signature=${signature}`;
+  if (cachedUrls.size >= MAX_CACHED_URL_COUNT) {
+    cachedUrls.clear();
+  }
+  cachedUrls.set(cacheKey, { url, expires, config });
+  return url;
 }
 
 /** Returns a URL relative to the API's origin, or null for a null `uploadId`. */

@@ -1,14 +1,25 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
 -- Declared IMMUTABLE, with the dictionary named, so that generated columns and indexes can use it.
+-- PL/pgSQL caches its plan, whereas a SQL function that cannot be inlined is planned again by every statement.
+-- The schema is named because pg_restore runs with an empty search_path.
 CREATE FUNCTION normalize_search_text(input text) RETURNS text
-  LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
-  RETURN lower(unaccent('unaccent', input));
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT AS $$
+BEGIN
+  RETURN lower(public.unaccent('public.unaccent', input));
+END;
+$$;
 
--- Substring match that ignores case and accents. Unlike LIKE, it treats % and _ as text.
+-- The LIKE pattern that finds `search` in normalized text. It treats %, _ and \ as text.
+CREATE FUNCTION build_search_pattern(search text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+  RETURN '%' || regexp_replace(normalize_search_text(search), '[%_\\]', '\\\&', 'g') || '%';
+
+-- Substring match that ignores case and accents. A trigram index on normalize_search_text(input) serves it.
 CREATE FUNCTION contains_search_text(input text, search text) RETURNS boolean
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
-  RETURN search = '' OR strpos(normalize_search_text(input), normalize_search_text(search)) > 0;
+  RETURN search = '' OR normalize_search_text(input) LIKE build_search_pattern(search);
 
 -- Layout required by rate-limiter-flexible. Unlogged, because a crash only resets the counters.
 CREATE UNLOGGED TABLE rate_limits (

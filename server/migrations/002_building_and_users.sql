@@ -19,6 +19,7 @@ CREATE TABLE units (
 
 CREATE UNIQUE INDEX units_label_key ON units (lower(label));
 CREATE INDEX units_order_index ON units (floor, length(label), label);
+CREATE INDEX units_search_index ON units USING gin (normalize_search_text(label) gin_trgm_ops) WITH (fastupdate = off);
 
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -38,7 +39,10 @@ CREATE TABLE users (
   CHECK ((email IS NULL) = (deleted_at IS NOT NULL))
 );
 
-CREATE INDEX users_unit_index ON users (unit_id);
+CREATE INDEX users_unit_index ON users (unit_id, status);
+CREATE INDEX users_search_index ON users
+  USING gin (normalize_search_text(name) gin_trgm_ops, normalize_search_text(email) gin_trgm_ops)
+  WITH (fastupdate = off);
 
 -- What any active user may know about another. Join it wherever a record names a person.
 CREATE VIEW user_summaries AS

@@ -23,4 +23,5 @@ ALTER TABLE users ADD COLUMN name_sort_key text GENERATED ALWAYS AS (left(normal
 
 CREATE INDEX users_name_sort_key_index ON users (name_sort_key, id);
 CREATE INDEX users_pending_index ON users (created_at, id) WHERE status = 'pending';
+CREATE INDEX users_suspended_index ON users (id) WHERE status = 'suspended' AND deleted_at IS NULL;
 CREATE INDEX users_active_role_index ON users (role) WHERE status = 'active';

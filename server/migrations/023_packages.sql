@@ -19,12 +19,15 @@ CREATE TABLE packages (
 CREATE INDEX packages_waiting_index ON packages (created_at, id) WHERE collected_at IS NULL;
 CREATE INDEX packages_collected_index ON packages (collected_at, id) WHERE collected_at IS NOT NULL;
 CREATE INDEX packages_unit_index ON packages (unit_id);
+CREATE INDEX packages_search_index ON packages USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
 
 -- The unit's residents when the package was logged, so that a later occupant never sees it.
 CREATE TABLE package_recipients (
   package_id uuid NOT NULL REFERENCES packages ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users,
+  -- Copied from the package so that one index serves a resident's lists and counts.
+  collected_at timestamptz(3),
   PRIMARY KEY (package_id, user_id)
 );
 
-CREATE INDEX package_recipients_user_index ON package_recipients (user_id, package_id);
+CREATE INDEX package_recipients_user_index ON package_recipients (user_id, collected_at, package_id);

@@ -1,17 +1,20 @@
 import { ID_TIEBREAK, queryPage, TEXT_ASCENDING } from '../../db/pagination.js';
 import { executeStatement, queryRows } from '../../db/query.js';
+import { buildMatchingUnitIds } from '../../db/searchFragments.js';
 import { IS_MESSAGE_VISIBLE } from './conversationQueries.js';
 
-/** The search reads the unit from the summary, so a unit that its resident hides matches nothing. */
+/** A unit that its resident hides matches no search. */
 export function listNeighbors(database, { userId, search, page }) {
   return queryPage(
     database,
-    `SELECT users.id, users.name_sort_key, summary
+    `SELECT users.id, users.name_sort_key, (SELECT summary FROM user_summaries WHERE id = users.id) AS summary
      FROM users
-     JOIN user_summaries USING (id)
      WHERE users.status = 'active' AND users.id <> $1
        AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = users.id)
-       AND (contains_search_text(users.name, $2) OR contains_search_text(summary->>'unitLabel', $2))
+       AND (
+         contains_search_text(users.name, $2)
+         OR (users.is_unit_visible AND users.unit_id = ANY (${buildMatchingUnitIds('$2')}))
+       )
        AND (users.name_sort_key, users.id) > ($3, $4)
      ORDER BY users.name_sort_key, users.id
      LIMIT $5`,

@@ -1,5 +1,6 @@
 import { ID_TIEBREAK, queryPage, TEXT_ASCENDING } from '../../db/pagination.js';
 import { executeStatement, queryRow, queryRows } from '../../db/query.js';
+import { buildMatchingUnitIds } from '../../db/searchFragments.js';
 
 // In both fragments, $1 is the current time.
 const CARD_STATE = `
@@ -12,12 +13,11 @@ const CARD_STATE = `
 const SELECT_CARDS = `
   SELECT key_cards.id, key_cards.user_id, ${CARD_STATE} AS state,
          key_cards.issued_at, key_cards.expires_at, key_cards.revoked_at,
-         user_summaries.summary AS holder, users.name_sort_key, users.status AS holder_status,
-         units.label AS unit_label
+         users.name_sort_key, users.status AS holder_status,
+         (SELECT summary FROM user_summaries WHERE id = users.id) AS holder,
+         (SELECT label FROM units WHERE id = users.unit_id) AS unit_label
   FROM key_cards
-  JOIN users ON users.id = key_cards.user_id
-  JOIN user_summaries ON user_summaries.id = users.id
-  LEFT JOIN units ON units.id = users.unit_id`;
+  JOIN users ON users.id = key_cards.user_id`;
 
 export function findKeyCardById(database, { cardId, now }) {
   return queryRow(database, `${SELECT_CARDS} WHERE key_cards.id = $2`, [now, cardId]);
@@ -36,7 +36,7 @@ export function listCurrentKeyCards(database, { now, state, search, page }) {
     `${SELECT_CARDS}
      WHERE key_cards.is_current AND users.deleted_at IS NULL
        AND ($2 = 'all' OR ${CARD_STATE} = $2)
-       AND (contains_search_text(users.name, $3) OR contains_search_text(units.label, $3))
+       AND (contains_search_text(users.name, $3) OR users.unit_id = ANY (${buildMatchingUnitIds('$3')}))
        AND (users.name_sort_key, users.id) > ($4, $5)
      ORDER BY users.name_sort_key, users.id
      LIMIT $6`,

@@ -4,11 +4,10 @@ import { executeStatement, queryRow, queryRows } from '../../db/query.js';
 
 // $1 is the viewer's id, and $2 is true for a manager. The list and the detail share this statement.
 const SELECT_VISIBLE_LISTINGS = `
-  SELECT listings.id, listings.seller_id, sellers.summary AS seller, listings.title, listings.description,
+  SELECT listings.id, listings.seller_id, listings.title, listings.description,
          listings.price_cents, listings.condition, listings.photo_ids, listings.status, listings.hidden,
-         listings.created_at
+         listings.created_at, (SELECT summary FROM user_summaries WHERE id = listings.seller_id) AS seller
   FROM listings
-  JOIN user_summaries sellers ON sellers.id = listings.seller_id
   WHERE listings.status <> 'removed'
     AND (NOT listings.hidden OR listings.seller_id = $1 OR $2)
     AND (SELECT users.status FROM users WHERE users.id = listings.seller_id) = 'active'
@@ -27,10 +26,7 @@ export function listVisibleListings(database, { viewer, filter, search, page }) 
     database,
     `${SELECT_VISIBLE_LISTINGS}
        AND ${PREDICATES_BY_FILTER[filter]}
-       AND NOT EXISTS (
-         SELECT FROM string_to_table(normalize_search_text($3), ' ') AS word
-         WHERE strpos(listings.search_text, word) = 0
-       )
+       AND listings.search_text LIKE ALL (ARRAY(SELECT build_search_pattern(string_to_table($3, ' '))))
        AND (listings.created_at, listings.id) < ($4, $5)
      ORDER BY listings.created_at DESC, listings.id DESC
      LIMIT $6`,

@@ -1,10 +1,12 @@
 import { ID_TIEBREAK, queryPage, TIME_DESCENDING } from '../../db/pagination.js';
 import { executeStatement, queryRow, queryRows } from '../../db/query.js';
+import { buildMatchingUnitIds, buildMatchingUserIds } from '../../db/searchFragments.js';
 
 const SELECT_PACKAGES = `
-  SELECT packages.id, packages.unit_id, units.label AS unit_label, packages.carrier, packages.storage_location,
+  SELECT packages.id, packages.unit_id, packages.carrier, packages.storage_location,
          packages.photo_id, packages.created_at, packages.collected_at, packages.collector_id,
          CASE WHEN packages.collected_at IS NULL THEN 'waiting' ELSE 'collected' END AS status,
+         (SELECT label FROM units WHERE id = packages.unit_id) AS unit_label,
          coalesce((SELECT name FROM users WHERE id = packages.collector_id), packages.collector_name) AS collector_name,
          (SELECT name FROM users WHERE id = packages.logged_by) AS logged_by_name,
          (SELECT name FROM users WHERE id = packages.released_by) AS released_by_name,
@@ -14,23 +16,21 @@ const SELECT_PACKAGES = `
            JOIN user_summaries ON user_summaries.id = package_recipients.user_id
            WHERE package_id = packages.id
          ) AS recipients
-  FROM packages
-  JOIN units ON units.id = packages.unit_id`;
+  FROM packages`;
 
-// $1 is the search text. The subqueries are uncorrelated, so each label and name is normalized once, not per package.
+// $1 is the search text.
 const MATCHES_SEARCH = `(
-  strpos(packages.search_text, (SELECT normalize_search_text($1))) > 0
-  OR packages.unit_id IN (SELECT id FROM units WHERE contains_search_text(label, $1))
-  OR packages.id IN (
-    SELECT package_id
-    FROM package_recipients
-    WHERE user_id = ANY (ARRAY(SELECT id FROM users WHERE contains_search_text(name, $1)))
+  $1 = ''
+  OR packages.search_text LIKE build_search_pattern($1)
+  OR packages.unit_id = ANY (${buildMatchingUnitIds('$1')})
+  OR packages.id = ANY (
+    ARRAY(SELECT package_id FROM package_recipients WHERE user_id = ANY (${buildMatchingUserIds('$1')}))
   )
 )`;
 
-// $2 is the user's id. The array makes the planner start from that user's packages instead of the building's.
-const HAS_RECIPIENT =
-  'packages.id = ANY (ARRAY(SELECT package_id FROM package_recipients WHERE user_id = $2))';
+// $2 is the user's id.
+const SELECT_RECIPIENT_PACKAGES = `${SELECT_PACKAGES}
+  JOIN package_recipients recipient ON recipient.package_id = packages.id AND recipient.user_id = $2`;
 
 const LATEST_ARRIVAL_FIRST = { createdAt: TIME_DESCENDING, id: ID_TIEBREAK };
 const LATEST_COLLECTION_FIRST = { collectedAt: TIME_DESCENDING, id: ID_TIEBREAK };
@@ -73,8 +73,8 @@ export function listCollectedPackages(database, { search, page }) {
 export function listWaitingPackagesByRecipient(database, { userId, search, page }) {
   return queryPage(
     database,
-    `${SELECT_PACKAGES}
-     WHERE ${HAS_RECIPIENT} AND packages.collected_at IS NULL AND ${MATCHES_SEARCH}
+    `${SELECT_RECIPIENT_PACKAGES}
+     WHERE recipient.collected_at IS NULL AND ${MATCHES_SEARCH}
        AND (packages.created_at, packages.id) < ($3, $4)
      ORDER BY packages.created_at DESC, packages.id DESC
      LIMIT $5`,
@@ -86,10 +86,9 @@ export function listWaitingPackagesByRecipient(database, { userId, search, page 
 export function listCollectedPackagesByRecipient(database, { userId, search, page }) {
   return queryPage(
     database,
-    `${SELECT_PACKAGES}
-     WHERE ${HAS_RECIPIENT} AND packages.collected_at IS NOT NULL AND ${MATCHES_SEARCH}
-       AND (packages.collected_at, packages.id) < ($3, $4)
-     ORDER BY packages.collected_at DESC, packages.id DESC
+    `${SELECT_RECIPIENT_PACKAGES}
+     WHERE ${MATCHES_SEARCH} AND (recipient.collected_at, recipient.package_id) < ($3, $4)
+     ORDER BY recipient.collected_at DESC, recipient.package_id DESC
      LIMIT $5`,
     [search, userId],
     { keyset: LATEST_COLLECTION_FIRST, page },
@@ -118,9 +117,8 @@ export function countRecipientPackages(database, { userId, dayStart }) {
     database,
     `SELECT count(*) FILTER (WHERE collected_at IS NULL)::integer AS waiting,
             count(collected_at)::integer AS collected_today
-     FROM packages
-     JOIN package_recipients ON package_id = packages.id AND user_id = $1
-     WHERE collected_at IS NULL OR collected_at >= $2`,
+     FROM package_recipients
+     WHERE user_id = $1 AND (collected_at IS NULL OR collected_at >= $2)`,
     [userId, dayStart],
   );
 }
@@ -151,7 +149,8 @@ export function updateCollection(
 ) {
   return executeStatement(
     database,
-    'UPDATE packages SET collector_id = $2, collector_name = $3, released_by = $4, collected_at = $5 WHERE id = $1',
+    `WITH updated_recipients AS (UPDATE package_recipients SET collected_at = $5 WHERE package_id = $1)
+     UPDATE packages SET collector_id = $2, collector_name = $3, released_by = $4, collected_at = $5 WHERE id = $1`,
     [packageId, collectorId, collectorName, releasedBy, collectedAt],
   );
 }

@@ -2,22 +2,23 @@ import { isManager } from '@fanlight/contracts/roles';
 import { ID_TIEBREAK, queryPage, TIME_DESCENDING } from '../../db/pagination.js';
 import { executeStatement, queryRow, queryRows } from '../../db/query.js';
 
+const BLOCKED_USER_IDS = 'ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = $1)';
+
 // $1 is the viewer's id, and $2 is true for a manager. The list and the detail share this statement.
 const SELECT_VISIBLE_POSTS = `
-  SELECT posts.id, posts.author_id, authors.summary AS author, posts.text, posts.image_ids, posts.like_count,
+  SELECT posts.id, posts.author_id, posts.text, posts.image_ids, posts.like_count,
          posts.hidden, posts.report_count, posts.created_at,
+         (SELECT summary FROM user_summaries WHERE id = posts.author_id) AS author,
          viewer_likes.user_id IS NOT NULL AS is_liked,
          posts.comment_count - (
            SELECT count(*)::integer
-           FROM blocks
-           JOIN post_comments ON post_comments.author_id = blocks.blocked_id AND post_comments.post_id = posts.id
-           WHERE blocks.blocker_id = $1
+           FROM post_comments
+           WHERE post_id = posts.id AND author_id = ANY (${BLOCKED_USER_IDS})
          ) AS comment_count
   FROM posts
-  JOIN user_summaries authors ON authors.id = posts.author_id
   LEFT JOIN post_likes viewer_likes ON viewer_likes.post_id = posts.id AND viewer_likes.user_id = $1
   WHERE (NOT posts.hidden OR posts.author_id = $1 OR $2)
-    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = posts.author_id)`;
+    AND posts.author_id <> ALL (${BLOCKED_USER_IDS})`;
 
 export function listVisiblePosts(database, { viewer, page }) {
   return queryPage(

@@ -1,16 +1,16 @@
 import { ID_TIEBREAK, queryPage, TIME_DESCENDING } from '../../db/pagination.js';
 import { executeStatement, queryRow } from '../../db/query.js';
+import { buildMatchingUnitIds } from '../../db/searchFragments.js';
 
 const SELECT_EVENTS = `
   SELECT access_events.id, access_events.created_at,
          access_events.refusal_reason IS NULL AS granted, access_events.refusal_reason AS reason,
-         access_events.reader_id, readers.name AS reader_name, staff.name AS scanned_by_name,
-         (SELECT summary FROM user_summaries WHERE id = holders.id) AS holder, units.label AS unit_label
-  FROM access_events
-  LEFT JOIN readers ON readers.id = access_events.reader_id
-  LEFT JOIN users staff ON staff.id = access_events.scanned_by
-  LEFT JOIN users holders ON holders.id = access_events.holder_id
-  LEFT JOIN units ON units.id = holders.unit_id`;
+         access_events.reader_id,
+         (SELECT name FROM readers WHERE id = reader_id) AS reader_name,
+         (SELECT name FROM users WHERE id = scanned_by) AS scanned_by_name,
+         (SELECT summary FROM user_summaries WHERE id = holder_id) AS holder,
+         (SELECT label FROM units WHERE id = (SELECT unit_id FROM users WHERE id = holder_id)) AS unit_label
+  FROM access_events`;
 
 // $1 is `all` or `refused`.
 const MATCHES_RESULT = `($1 = 'all' OR access_events.refusal_reason IS NOT NULL)`;
@@ -73,7 +73,6 @@ export function searchAccessEvents(database, { result, search, page }) {
      WHERE access_events.id IN (
        SELECT holder_events.id
        FROM users
-       LEFT JOIN units ON units.id = users.unit_id
        CROSS JOIN LATERAL (
          SELECT id, created_at
          FROM access_events
@@ -81,7 +80,7 @@ export function searchAccessEvents(database, { result, search, page }) {
          ORDER BY created_at DESC, id DESC
          LIMIT $5
        ) holder_events
-       WHERE contains_search_text(users.name, $2) OR contains_search_text(units.label, $2)
+       WHERE contains_search_text(users.name, $2) OR users.unit_id = ANY (${buildMatchingUnitIds('$2')})
        ORDER BY holder_events.created_at DESC, holder_events.id DESC
        LIMIT $5
      )

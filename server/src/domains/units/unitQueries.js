@@ -22,7 +22,7 @@ export function listUnits(database, { search, page }) {
      FROM units
      WHERE (
          contains_search_text(label, $1)
-         OR id IN (SELECT unit_id FROM users WHERE status = 'active' AND contains_search_text(name, $1))
+         OR id = ANY (ARRAY(SELECT unit_id FROM users WHERE status = 'active' AND contains_search_text(name, $1)))
        )
        AND (floor, length(label), label) > ($2, $3, $4)
      ORDER BY floor, length(label), label
@@ -35,10 +35,10 @@ export function listUnits(database, { search, page }) {
 export function countUnits(database) {
   return queryRow(
     database,
-    `SELECT count(*)::integer AS total,
-            count(DISTINCT floor)::integer AS floors,
-            (SELECT count(DISTINCT unit_id) FROM users WHERE status = 'active')::integer AS occupied
-     FROM units`,
+    `SELECT (SELECT count(*)::integer FROM units) AS total,
+            (SELECT count(*)::integer FROM (SELECT DISTINCT floor FROM units) floors) AS floors,
+            (SELECT count(unit_id)::integer
+             FROM (SELECT DISTINCT unit_id FROM users WHERE status = 'active') occupied_units) AS occupied`,
   );
 }
 

@@ -1,5 +1,6 @@
 import { ID_TIEBREAK, queryPage, TEXT_ASCENDING, TIME_ASCENDING } from '../../db/pagination.js';
 import { executeStatement, queryRow, queryRows } from '../../db/query.js';
+import { buildMatchingUnitIds } from '../../db/searchFragments.js';
 
 const USER_TABLES = 'users LEFT JOIN units ON units.id = users.unit_id';
 
@@ -18,8 +19,8 @@ const UNIT_RESIDENT_NAMES = `
 // $1 is the search text.
 const MATCHES_NAME_OR_UNIT = `(
   contains_search_text(users.name, $1)
-  OR contains_search_text(units.label, $1)
-  OR normalize_unit_label(units.label) = normalize_unit_label($1)
+  OR users.unit_id = ANY (${buildMatchingUnitIds('$1')})
+  OR users.unit_id = ANY (ARRAY(SELECT id FROM units WHERE normalize_unit_label(label) = normalize_unit_label($1)))
 )`;
 const MATCHES_USER_SEARCH = `(${MATCHES_NAME_OR_UNIT} OR contains_search_text(users.email, $1))`;
 
@@ -76,12 +77,10 @@ export function listUsers(database, { search, status, roles, page }) {
 export function countUsers(database) {
   return queryRow(
     database,
-    `SELECT count(*) FILTER (WHERE status = 'active' AND role = 'resident')::integer AS residents,
-            count(*) FILTER (WHERE status = 'active' AND role <> 'resident')::integer AS team,
-            count(*) FILTER (WHERE status = 'pending')::integer AS pending,
-            count(*) FILTER (WHERE status = 'suspended')::integer AS suspended
-     FROM users
-     WHERE deleted_at IS NULL`,
+    `SELECT (SELECT count(*)::integer FROM users WHERE status = 'active' AND role = 'resident') AS residents,
+            (SELECT count(*)::integer FROM users WHERE status = 'active' AND role IN ('staff', 'manager')) AS team,
+            (SELECT count(*)::integer FROM users WHERE status = 'pending') AS pending,
+            (SELECT count(*)::integer FROM users WHERE status = 'suspended' AND deleted_at IS NULL) AS suspended`,
   );
 }
 

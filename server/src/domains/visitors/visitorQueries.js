@@ -1,31 +1,29 @@
 import { ID_TIEBREAK, queryPage, TIME_ASCENDING, TIME_DESCENDING } from '../../db/pagination.js';
 import { executeStatement, queryRow } from '../../db/query.js';
+import { buildMatchingUnitIds, buildMatchingUserIds } from '../../db/searchFragments.js';
 
 // In every fragment, $1 is the current time.
 const IS_EXPECTED = `(visitors.status = 'expected' AND visitors.window_end >= $1)`;
 
-const VISITOR_TABLES = `
-  visitors
-  LEFT JOIN users hosts ON hosts.id = visitors.host_id
-  LEFT JOIN units ON units.id = visitors.unit_id`;
-
 const SELECT_VISITORS = `
-  SELECT visitors.id, visitors.host_id, hosts.name AS host_name, visitors.unit_id, units.label AS unit_label,
+  SELECT visitors.id, visitors.host_id, visitors.unit_id,
+         (SELECT name FROM users WHERE id = visitors.host_id) AS host_name,
+         (SELECT label FROM units WHERE id = visitors.unit_id) AS unit_label,
          visitors.name, visitors.type, visitors.note, visitors.window_start, visitors.window_end,
          visitors.pass_code, visitors.checked_in_by, visitors.checked_in_at,
          CASE
            WHEN visitors.status = 'expected' AND visitors.window_end < $1 THEN 'expired'
            ELSE visitors.status
          END AS status
-  FROM ${VISITOR_TABLES}`;
+  FROM visitors`;
 
 // $2 and $3 bound the day, and $4 is the search text.
 const MATCHES_DESK_SEARCH = `
   visitors.window_end > $2 AND visitors.window_start < $3
   AND (
     contains_search_text(visitors.name, $4)
-    OR contains_search_text(hosts.name, $4)
-    OR contains_search_text(units.label, $4)
+    OR visitors.host_id = ANY (${buildMatchingUserIds('$4')})
+    OR visitors.unit_id = ANY (${buildMatchingUnitIds('$4')})
     OR starts_with(visitors.pass_code, replace($4, ' ', ''))
   )`;
 
@@ -88,7 +86,7 @@ export function countDeskVisitors(database, { now, day, search }) {
     database,
     `SELECT count(*) FILTER (WHERE ${IS_EXPECTED})::integer AS expected,
             count(*) FILTER (WHERE visitors.status = 'checked_in')::integer AS checked_in
-     FROM ${VISITOR_TABLES}
+     FROM visitors
      WHERE ${MATCHES_DESK_SEARCH}`,
     [now, day.start, day.end, search],
   );

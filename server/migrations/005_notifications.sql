@@ -3,6 +3,7 @@ CREATE TABLE notifications (
   category text NOT NULL,
   title text NOT NULL,
   body text NOT NULL,
+  urgent boolean NOT NULL DEFAULT false,
   target_type text,
   target_id uuid,
   -- The user whose name or words the text holds. Deleting that account deletes the notification.

@@ -7,7 +7,7 @@ const MAX_UNREAD_COUNT = 100;
 // $1 is the recipient's user id.
 const SELECT_INBOX = `
   SELECT notifications.id, notifications.category, notifications.title, notifications.body,
-         notifications.target_type, notifications.target_id,
+         notifications.urgent, notifications.target_type, notifications.target_id,
          recipients.should_alert, recipients.created_at, recipients.read_at
   FROM notification_recipients recipients
   JOIN notifications ON notifications.id = recipients.notification_id

@@ -5,8 +5,8 @@ export function insertNotification(database, { userIds, content, now }) {
   return queryRow(
     database,
     `WITH notification AS (
-       INSERT INTO notifications (category, title, body, target_type, target_id, actor_id, created_at)
-       VALUES ($2, $3, $4, $5, $6, $7, $9)
+       INSERT INTO notifications (category, title, body, target_type, target_id, actor_id, urgent, created_at)
+       VALUES ($2, $3, $4, $5, $6, $7, $8, $9)
        RETURNING id
      ), recipients AS (
        INSERT INTO notification_recipients (notification_id, user_id, should_alert, created_at)
@@ -40,12 +40,12 @@ export async function listActiveUserIdsByRole(database, roles) {
   return users.map((user) => user.id);
 }
 
-export function updateTargetNotifications(database, { targetId, title, body }) {
-  return executeStatement(database, 'UPDATE notifications SET title = $2, body = $3 WHERE target_id = $1', [
-    targetId,
-    title,
-    body,
-  ]);
+export function updateTargetNotifications(database, { targetId, title, body, urgent }) {
+  return executeStatement(
+    database,
+    'UPDATE notifications SET title = $2, body = $3, urgent = $4 WHERE target_id = $1',
+    [targetId, title, body, urgent],
+  );
 }
 
 export function deleteTargetNotifications(database, targetId) {

@@ -33,8 +33,18 @@ async function deliverNotification({ clock, realtime }, transaction, { userIds, 
     now,
   });
 
-  const { category, title, body, targetType, targetId } = storedContent;
-  const notification = { id, category, title, body, targetType, targetId, createdAt: now, readAt: null };
+  const { category, title, body, urgent, targetType, targetId } = storedContent;
+  const notification = {
+    id,
+    category,
+    title,
+    body,
+    urgent,
+    targetType,
+    targetId,
+    createdAt: now,
+    readAt: null,
+  };
   transaction.afterCommit(() => {
     emitAlert({ ...notification, shouldAlert: true }, { alertedUserIds, mutedUserIds });
     realtime.emitToUsers(mutedUserIds, SOCKET_EVENTS.notificationNew, {
@@ -65,12 +75,13 @@ export async function notifyBuilding(context, transaction, content) {
   await deliverNotification(context, transaction, { userIds, content, emitAlert });
 }
 
-/** Replaces the text of the notifications about an edited record. No one is alerted again. */
-export function updateTargetNotifications(transaction, targetId, { title, body }) {
+/** Replaces the text and urgency of the notifications about an edited record. No one is alerted again. */
+export function updateTargetNotifications(transaction, targetId, { title, body, urgent }) {
   return notificationQueries.updateTargetNotifications(transaction, {
     targetId,
     title,
     body: truncateBody(body),
+    urgent,
   });
 }
 

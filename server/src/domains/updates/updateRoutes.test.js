@@ -180,6 +180,14 @@ describe('PATCH /updates/:id', () => {
     expect(response.body.isPinned).toBe(urgent);
   });
 
+  it.each([true, false])('sets urgent to %s in the inbox', async (urgent) => {
+    const update = await createUpdate(manager, { urgent: !urgent });
+
+    await manager.client.patch(`/updates/${update.id}`, { urgent });
+
+    expect((await resident.client.get('/notifications')).body.items).toMatchObject([{ urgent }]);
+  });
+
   it('leaves an unpinned urgent update unpinned', async () => {
     const update = await createUpdate(manager, { urgent: true });
     await manager.client.post(`/updates/${update.id}/unpin`);

@@ -1,6 +1,6 @@
 CREATE TABLE building (
   is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
-  name text NOT NULL DEFAULT 'Your building',
+  name text NOT NULL DEFAULT 'Fanlight',
   time_zone text NOT NULL DEFAULT 'UTC',
   currency text NOT NULL DEFAULT 'USD',
   desk_phone text,

@@ -89,8 +89,8 @@ export function setUpTestServer(overrides = {}) {
 }
 
 /** Resolves once `statement` returns a row. */
-export function waitForRow(statement) {
-  const countRows = async () => (await getContext().pool.query(statement)).rowCount;
+export function waitForRow(statement, values) {
+  const countRows = async () => (await getContext().pool.query(statement, values)).rowCount;
   return vi.waitUntil(countRows, { interval: 10, timeout: 20_000 });
 }
 

@@ -32,7 +32,7 @@ export function findCredentialsForUpdate(transaction, userId) {
   return queryRow(transaction, 'SELECT password_hash FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
 }
 
-export function updatePasswordHash(database, userId, passwordHash) {
+export function updatePasswordHash(database, { userId, passwordHash }) {
   return executeStatement(database, 'UPDATE users SET password_hash = $2 WHERE id = $1', [
     userId,
     passwordHash,

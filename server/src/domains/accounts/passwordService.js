@@ -13,7 +13,7 @@ const WRONG_PASSWORD_FIELDS = { currentPassword: 'That is not your current passw
  * The caller must hold the lock on the user's row.
  */
 export async function replacePassword(context, transaction, { userId, passwordHash, excludedSessionId }) {
-  await accountQueries.updatePasswordHash(transaction, userId, passwordHash);
+  await accountQueries.updatePasswordHash(transaction, { userId, passwordHash });
   await endUserSessions(context, transaction, { userId, excludedSessionId });
   await rotateKeyCardSeed(transaction, userId);
 }

@@ -54,7 +54,7 @@ export function insertAmenity(database, amenity) {
                             max_active_per_user, cancel_hours, max_advance_days, scene, image_id, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
      RETURNING ${AMENITY_COLUMNS}`,
-    [...listEditableValues(amenity), amenity.createdAt],
+    [...listEditableValues(amenity), amenity.now],
   );
 }
 

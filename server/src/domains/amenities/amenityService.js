@@ -65,7 +65,7 @@ export function createAmenity(context, manager, input) {
     });
     const amenity = await amenityQueries.insertAmenity(transaction, {
       ...input,
-      createdAt: context.clock.now(),
+      now: context.clock.now(),
     });
     return serializeAmenity(context, amenity);
   });

@@ -145,7 +145,8 @@ describe('a block in groups', () => {
 
 describe('a block in the inbox', () => {
   it('removes an earlier comment', async () => {
-    const [author, commenter] = [await createResident(), await createResident()];
+    const author = await createResident();
+    const commenter = await createResident();
     await createComment(commenter, await createPost(author));
 
     await createBlock(author, commenter);
@@ -153,20 +154,29 @@ describe('a block in the inbox', () => {
     expect(await listNotifications(author)).toEqual([]);
   });
 
-  it('removes an earlier group message for the blocker only', async () => {
+  it('removes an earlier group message', async () => {
+    const { sender, recipient, conversation } = await createGroupConversation();
+    await emitMessage(sender, conversation);
+
+    await createBlock(recipient, sender);
+
+    expect(await listNotifications(recipient)).toEqual([]);
+  });
+
+  it('keeps an earlier group message for the other members', async () => {
     const { sender, recipient, otherRecipient, conversation } = await createGroupConversation();
     await emitMessage(sender, conversation, { text: 'Hello' });
 
     await createBlock(recipient, sender);
 
-    expect(await listNotifications(recipient)).toEqual([]);
     expect(await listNotifications(otherRecipient)).toContainEqual(
       expect.objectContaining({ body: 'Hello' }),
     );
   });
 
   it('keeps the update of a blocked manager', async () => {
-    const [resident, manager] = [await createResident(), await createManager()];
+    const resident = await createResident();
+    const manager = await createManager();
     const update = await createUpdate(manager);
 
     await createBlock(resident, manager);

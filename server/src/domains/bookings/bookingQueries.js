@@ -56,7 +56,7 @@ export function insertBooking(database, booking) {
       booking.holdExpiresAt,
       booking.feeCents,
       booking.cancelDeadline,
-      booking.createdAt,
+      booking.now,
     ],
   );
 }

@@ -53,7 +53,7 @@ export async function createAmenityBooking(context, user, { amenityId, start }) 
       holdExpiresAt: isFree ? null : addMinutes(now, PAYMENT_HOLD_MINUTES),
       feeCents: amenity.feeCents,
       cancelDeadline: getCancelDeadline(amenity, slot.start),
-      createdAt: now,
+      now,
     });
   });
   return getBooking(context, user, bookingId);

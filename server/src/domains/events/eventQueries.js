@@ -71,6 +71,6 @@ export function updateEventDetails(database, { id, title, place, description, sc
   );
 }
 
-export function markEventCancelled(database, eventId, now) {
+export function markEventCancelled(database, { eventId, now }) {
   return executeStatement(database, 'UPDATE events SET cancelled_at = $2 WHERE id = $1', [eventId, now]);
 }

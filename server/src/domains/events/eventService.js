@@ -45,14 +45,14 @@ function assertCapacityCoversRsvps({ capacity, rsvpCount }) {
   }
 }
 
-function buildNotification(event, user, titlePrefix) {
+function buildNotification(event, manager, titlePrefix) {
   return {
     category: 'community',
     title: `${titlePrefix}: ${event.title}`,
-    body: `${formatInstant(event.start, user.timeZone)} · ${event.place}`,
+    body: `${formatInstant(event.start, manager.timeZone)} · ${event.place}`,
     targetType: 'event',
     targetId: event.id,
-    actorId: user.id,
+    actorId: manager.id,
   };
 }
 
@@ -76,21 +76,21 @@ export async function getEvent(context, user, eventId, database = context.pool) 
   return serializeEvent(event, user);
 }
 
-export function createEvent(context, user, input) {
+export function createEvent(context, manager, input) {
   const now = context.clock.now();
   assertValidTimes(input, now);
   return runInTransaction(context.pool, async (transaction) => {
     const { id } = await eventQueries.insertEvent(transaction, { ...input, now });
-    const event = await getEvent(context, user, id, transaction);
-    await notifyBuilding(context, transaction, buildNotification(event, user, 'New event'));
+    const event = await getEvent(context, manager, id, transaction);
+    await notifyBuilding(context, transaction, buildNotification(event, manager, 'New event'));
     return event;
   });
 }
 
-export function updateEvent(context, user, eventId, changes) {
+export function updateEvent(context, manager, eventId, changes) {
   const now = context.clock.now();
   return runInTransaction(context.pool, async (transaction) => {
-    const event = await lockEvent(transaction, user, eventId);
+    const event = await lockEvent(transaction, manager, eventId);
     assertEventOpen(event, now);
     const updatedEvent = { ...event, ...changes };
     assertValidTimes(updatedEvent, now);
@@ -105,23 +105,28 @@ export function updateEvent(context, user, eventId, changes) {
         context,
         transaction,
         updatedEvent.rsvpIds,
-        buildNotification(updatedEvent, user, 'Event changed'),
+        buildNotification(updatedEvent, manager, 'Event changed'),
       );
     }
-    return serializeEvent({ ...updatedEvent, revision: attendance.revision }, user);
+    return serializeEvent({ ...updatedEvent, revision: attendance.revision }, manager);
   });
 }
 
-export function cancelEvent(context, user, eventId) {
+export function cancelEvent(context, manager, eventId) {
   const now = context.clock.now();
   return runInTransaction(context.pool, async (transaction) => {
-    const event = await lockEvent(transaction, user, eventId);
+    const event = await lockEvent(transaction, manager, eventId);
     if (event.cancelledAt) {
-      return serializeEvent(event, user);
+      return serializeEvent(event, manager);
     }
     assertEventOpen(event, now);
-    await eventQueries.markEventCancelled(transaction, eventId, now);
-    await notifyUsers(context, transaction, event.rsvpIds, buildNotification(event, user, 'Event cancelled'));
-    return serializeEvent({ ...event, cancelledAt: now }, user);
+    await eventQueries.markEventCancelled(transaction, { eventId, now });
+    await notifyUsers(
+      context,
+      transaction,
+      event.rsvpIds,
+      buildNotification(event, manager, 'Event cancelled'),
+    );
+    return serializeEvent({ ...event, cancelledAt: now }, manager);
   });
 }

@@ -61,8 +61,8 @@ export async function withdrawFutureRsvps(context, transaction, userId) {
   await deleteRsvps(context, transaction, { eventIds, userId });
 }
 
-export async function listAttendees(context, user, eventId, page) {
-  const event = await getEvent(context, user, eventId);
+export async function listAttendees(context, manager, eventId, page) {
+  const event = await getEvent(context, manager, eventId);
   const attendeePage = await rsvpQueries.listAttendees(context.pool, { eventId: event.id, page });
   return mapPage(attendeePage, ({ summary, unitLabel, createdAt }) => ({
     ...serializeUserSummaryWithUnit(context, summary, unitLabel),

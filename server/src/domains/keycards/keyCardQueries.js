@@ -55,7 +55,7 @@ export function listActiveCardSeeds(database, now) {
   );
 }
 
-/** Serializes the changes to one user's cards, and holds off a suspension. */
+/** Serializes the changes to one user's cards, and blocks a suspension. */
 export function findHolderForUpdate(transaction, userId) {
   return queryRow(transaction, 'SELECT id, status FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
 }

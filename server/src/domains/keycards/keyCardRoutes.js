@@ -1,11 +1,12 @@
 import { keyCardListQuerySchema, reissueSchema } from '@fanlight/contracts/keycards';
 import { requireManager } from '../../http/authentication.js';
 import { parseInput } from '../../http/validation.js';
+import * as credentialService from './credentialService.js';
 import * as keyCardService from './keyCardService.js';
 
 export function registerKeyCardRoutes(router, context) {
   router.get('/keycard', async (request, response) => {
-    response.json(await keyCardService.refreshCredential(context, request.user));
+    response.json(await credentialService.refreshCredential(context, request.user));
   });
 
   router.get('/keycards', requireManager, async (request, response) => {

@@ -1,19 +1,14 @@
-import {
-  CARD_REVOKED_CODE,
-  CARD_REVOKED_MESSAGE,
-  CREDENTIAL_LIFETIME_HOURS,
-  WINDOW_DURATION_MS,
-} from '@fanlight/contracts/keycards';
-import { addHours, subMilliseconds } from 'date-fns';
+import { CREDENTIAL_LIFETIME_HOURS } from '@fanlight/contracts/keycards';
+import { addHours } from 'date-fns';
 import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
-import { ConflictError, ForbiddenError, NotFoundError } from '../../errors.js';
+import { ConflictError, NotFoundError } from '../../errors.js';
 import { recordAuditEntry } from '../audit/auditService.js';
 import { notifyUsers } from '../notifications/notificationService.js';
 import { serializeUserSummaryWithUnit } from '../profiles/userSummary.js';
 import { endUserSessions } from '../sessions/sessionService.js';
 import * as keyCardQueries from './keyCardQueries.js';
-import { deriveHourKeys, generateSeed } from './keyDerivation.js';
+import { generateSeed } from './keyDerivation.js';
 
 const REVOCATION = {
   action: 'keycard.revoked',
@@ -60,32 +55,6 @@ export function revokeUserKeyCard({ clock }, transaction, userId) {
 /** Invalidates every hour key issued so far. The card keeps its id. */
 export function rotateKeyCardSeed(transaction, userId) {
   return keyCardQueries.updateKeyCardSeed(transaction, { userId, seed: generateSeed() });
-}
-
-/** Extends the user's card to CREDENTIAL_LIFETIME_HOURS from now, and returns the keys for that period. */
-export async function refreshCredential({ pool, clock }, user) {
-  const now = clock.now();
-  const expiresAt = addHours(now, CREDENTIAL_LIFETIME_HOURS);
-  const card = await keyCardQueries.updateKeyCardExpiry(pool, {
-    userId: user.id,
-    sessionId: user.sessionId,
-    expiresAt,
-  });
-  if (!card) {
-    throw new ForbiddenError(CARD_REVOKED_CODE, CARD_REVOKED_MESSAGE);
-  }
-  return { cardId: card.id, state: 'active', expiresAt, serverTime: now, ...deriveHourKeys(card, now) };
-}
-
-/** Returns what a reader needs to verify offline. The keys also cover the previous window, which it accepts. */
-export async function listActiveCredentials({ pool }, now) {
-  const cards = await keyCardQueries.listActiveCardSeeds(pool, now);
-  const start = subMilliseconds(now, WINDOW_DURATION_MS);
-  return cards.map((card) => ({
-    cardId: card.id,
-    expiresAt: card.expiresAt,
-    ...deriveHourKeys(card, start),
-  }));
 }
 
 export async function listKeyCards(context, { state, search, ...page }) {

@@ -72,7 +72,7 @@ export function insertListing(database, listing) {
       listing.priceCents,
       listing.condition,
       listing.photoIds,
-      listing.createdAt,
+      listing.now,
     ],
   );
 }

@@ -57,7 +57,7 @@ export function createListing(context, user, input) {
     const { id: listingId } = await listingQueries.insertListing(transaction, {
       ...input,
       sellerId: user.id,
-      createdAt: context.clock.now(),
+      now: context.clock.now(),
     });
     return getListing(context, user, listingId, transaction);
   });

@@ -64,7 +64,8 @@ export function recordCollection(context, user, packageId, { collectorId, collec
     if (collectorId && !listRecipientIds(waitingParcel).includes(collectorId)) {
       throw new ValidationError({ collectorId: 'Choose one of the recipients, or enter a name.' });
     }
-    await packageQueries.updateCollection(transaction, packageId, {
+    await packageQueries.updateCollection(transaction, {
+      packageId,
       collectorId,
       collectorName: collectorId ? null : collectorName,
       releasedBy: user.id,
@@ -82,7 +83,7 @@ export function undoCollection(context, user, packageId) {
     if (parcel.status === 'waiting') {
       return serializePackage(context, parcel);
     }
-    await packageQueries.updateCollection(transaction, packageId, NO_COLLECTION);
+    await packageQueries.updateCollection(transaction, { packageId, ...NO_COLLECTION });
     await notifyRecipients(context, transaction, parcel, {
       title: 'Your package is still waiting',
       body: `The front desk marked your ${parcel.carrier} package as collected by mistake.`,

@@ -144,8 +144,7 @@ export function insertPackage(
 
 export function updateCollection(
   database,
-  packageId,
-  { collectorId, collectorName, releasedBy, collectedAt },
+  { packageId, collectorId, collectorName, releasedBy, collectedAt },
 ) {
   return executeStatement(
     database,

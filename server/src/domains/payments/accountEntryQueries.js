@@ -27,7 +27,7 @@ export function insertAccountEntry(database, entry) {
       entry.amountCents,
       entry.currency,
       entry.description,
-      entry.createdAt,
+      entry.now,
     ],
   );
 }

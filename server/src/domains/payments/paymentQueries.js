@@ -12,7 +12,7 @@ export function insertPayment(database, payment) {
       payment.amountCents,
       payment.currency,
       payment.description,
-      payment.createdAt,
+      payment.now,
     ],
   );
 }

@@ -9,7 +9,7 @@ import {
   postBooking,
   updateAmenity,
 } from '../../../test/bookingFixtures.js';
-import { runConcurrently } from '../../../test/concurrency.js';
+import { runConcurrently, waitForBlockedQueries } from '../../../test/concurrency.js';
 import { listAuditEntries, listNotifications } from '../../../test/storedRecords.js';
 import {
   advanceClock,
@@ -17,7 +17,6 @@ import {
   runQueuedJobs,
   setClock,
   setUpTestServer,
-  waitForRow,
 } from '../../../test/testServer.js';
 import { createManager, createResident, createUnit } from '../../../test/userFixtures.js';
 import { createLogger } from '../../logger.js';
@@ -51,12 +50,6 @@ async function createPendingRefund() {
   const { resident, postPayment, postCancellation } = await createHold();
   await postPayment();
   return { resident, booking: (await postCancellation()).body };
-}
-
-function waitForBlockedQuery() {
-  return waitForRow(
-    `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
 }
 
 describe('POST /bookings/:id/pay', () => {
@@ -127,7 +120,7 @@ describe('POST /bookings/:id/pay', () => {
     chargePayment.mockImplementationOnce(async (charge) => {
       advanceClock({ minutes: 11 });
       competingStatus = postBooking(otherResident, amenity).then((response) => response.status);
-      await waitForBlockedQuery();
+      await waitForBlockedQueries(1);
       return realGateway.chargePayment(charge);
     });
 

@@ -25,7 +25,7 @@ export async function chargeBookingFee({ clock, paymentGateway }, transaction, p
       'The payment was declined, and nothing was charged. Try again or ask the front desk.',
     );
   }
-  await paymentQueries.insertPayment(transaction, { ...payment, createdAt: now });
+  await paymentQueries.insertPayment(transaction, { ...payment, now });
 }
 
 /**

@@ -13,7 +13,7 @@ export function createUnitAccountGateway() {
       await accountEntryQueries.insertAccountEntry(transaction, {
         ...payment,
         idempotencyKey,
-        createdAt: now,
+        now,
       });
       return { isApproved: true };
     },
@@ -23,7 +23,7 @@ export function createUnitAccountGateway() {
         ...payment,
         amountCents: -payment.amountCents,
         idempotencyKey,
-        createdAt: now,
+        now,
       });
     },
   };

@@ -63,7 +63,7 @@ export async function getPoll(context, user, pollId, database = context.pool) {
   return serializePoll(context, user, poll);
 }
 
-export function createPoll(context, user, input) {
+export function createPoll(context, manager, input) {
   const now = context.clock.now();
   if (!isAfter(input.closesAt, now)) {
     throw new ValidationError({ closesAt: 'That time has already passed.' });
@@ -76,9 +76,9 @@ export function createPoll(context, user, input) {
       body: input.question,
       targetType: 'poll',
       targetId: id,
-      actorId: user.id,
+      actorId: manager.id,
     });
-    return getPoll(context, user, id, transaction);
+    return getPoll(context, manager, id, transaction);
   });
 }
 
@@ -97,9 +97,9 @@ export function castVote(context, user, pollId, { optionId }) {
   });
 }
 
-export async function closePoll(context, user, pollId) {
+export async function closePoll(context, manager, pollId) {
   await pollQueries.closePoll(context.pool, { pollId, now: context.clock.now() });
-  const poll = await getPoll(context, user, pollId);
+  const poll = await getPoll(context, manager, pollId);
   context.realtime.emitToRooms([BUILDING_ROOM], SOCKET_EVENTS.pollVotes, buildVotesEvent(poll));
   return poll;
 }

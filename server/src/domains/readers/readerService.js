@@ -4,7 +4,7 @@ import { runInTransaction } from '../../db/transaction.js';
 import { NotFoundError, UnauthenticatedError } from '../../errors.js';
 import { hashToken } from '../../secrets.js';
 import { recordAuditEntry } from '../audit/auditService.js';
-import { listActiveCredentials } from '../keycards/keyCardService.js';
+import { listActiveCredentials } from '../keycards/credentialService.js';
 import * as readerQueries from './readerQueries.js';
 
 const TOKEN_BYTE_COUNT = 24;

@@ -128,7 +128,7 @@ export async function insertRequest(database, request) {
       request.photoIds,
       request.entryAllowed,
       request.priority,
-      request.createdAt,
+      request.now,
     ],
   );
   return insertedCount === 1;

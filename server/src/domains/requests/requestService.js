@@ -10,7 +10,7 @@ import * as requestQueries from './requestQueries.js';
 import { serializeComment, serializeRequest } from './requestSerializers.js';
 import * as requestUserQueries from './requestUserQueries.js';
 
-export function assertRequestVisible(request, user) {
+function assertRequestVisible(request, user) {
   if (!request || (request.residentId !== user.id && !hasStaffAccess(user))) {
     throw new NotFoundError('This request is no longer available.');
   }
@@ -65,7 +65,7 @@ export function createRequest(context, user, input) {
       residentId: resident.id,
       unitId: resident.unitId,
       createdBy: user.id,
-      createdAt: context.clock.now(),
+      now: context.clock.now(),
     });
     const request = await requestQueries.findRequestById(transaction, id);
     if (request.createdBy !== user.id) {

@@ -48,14 +48,14 @@ export function findSessionByTokenForUpdate(transaction, tokenHash) {
   );
 }
 
-export function updateSessionExpiry(database, sessionId, expiresAt) {
+export function updateSessionExpiry(database, { sessionId, expiresAt }) {
   return executeStatement(database, 'UPDATE sessions SET expires_at = $2 WHERE id = $1', [
     sessionId,
     expiresAt,
   ]);
 }
 
-export function revokeSession(database, sessionId, now) {
+export function revokeSession(database, { sessionId, now }) {
   return executeStatement(
     database,
     'UPDATE sessions SET revoked_at = $2 WHERE id = $1 AND revoked_at IS NULL',

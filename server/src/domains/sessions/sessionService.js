@@ -98,7 +98,7 @@ export async function signInWithPassword(context, { email, password }) {
 }
 
 export async function endSession({ pool, clock, realtime }, sessionId) {
-  await sessionQueries.revokeSession(pool, sessionId, clock.now());
+  await sessionQueries.revokeSession(pool, { sessionId, now: clock.now() });
   realtime.disconnectSessions([sessionId]);
 }
 
@@ -124,7 +124,10 @@ async function rotateRefreshToken(context, transaction, tokenHash) {
 
   const now = context.clock.now();
   await sessionQueries.supersedeOtherRefreshTokens(transaction, { sessionId, tokenHash, now });
-  await sessionQueries.updateSessionExpiry(transaction, sessionId, addDays(now, SESSION_IDLE_TIMEOUT_DAYS));
+  await sessionQueries.updateSessionExpiry(transaction, {
+    sessionId,
+    expiresAt: addDays(now, SESSION_IDLE_TIMEOUT_DAYS),
+  });
   return issueTokens(context, transaction, { userId, sessionId, parentHash: tokenHash });
 }
 

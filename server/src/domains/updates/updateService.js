@@ -49,7 +49,7 @@ function serializeUpdate(context, user, update) {
   };
 }
 
-function notifyOfUpdate(context, transaction, user, { id, title, body, urgent }) {
+function notifyOfUpdate(context, transaction, manager, { id, title, body, urgent }) {
   return notifyBuilding(context, transaction, {
     category: 'updates',
     title,
@@ -57,7 +57,7 @@ function notifyOfUpdate(context, transaction, user, { id, title, body, urgent })
     urgent,
     targetType: 'update',
     targetId: id,
-    actorId: user.id,
+    actorId: manager.id,
   });
 }
 
@@ -77,34 +77,38 @@ export async function getUpdate(context, user, updateId) {
   return serializeUpdate(context, user, update);
 }
 
-export function createUpdate(context, user, input) {
+export function createUpdate(context, manager, input) {
   const { pool, clock, realtime } = context;
   return runInTransaction(pool, async (transaction) => {
-    await attachUploads(transaction, { ownerId: user.id, fieldName: 'imageId', uploadIds: [input.imageId] });
+    await attachUploads(transaction, {
+      ownerId: manager.id,
+      fieldName: 'imageId',
+      uploadIds: [input.imageId],
+    });
     const { id } = await updateQueries.insertUpdate(transaction, {
       ...input,
-      authorId: user.id,
+      authorId: manager.id,
       now: clock.now(),
     });
-    const update = await updateQueries.findUpdateById(transaction, { updateId: id, userId: user.id });
+    const update = await updateQueries.findUpdateById(transaction, { updateId: id, userId: manager.id });
     const unreadUpdate = { ...serializeSharedFields(context, update), isRead: false, readBy: [] };
     transaction.afterCommit(() =>
       realtime.emitToRooms([BUILDING_ROOM], SOCKET_EVENTS.updateNew, unreadUpdate),
     );
-    await notifyOfUpdate(context, transaction, user, update);
-    return serializeUpdate(context, user, update);
+    await notifyOfUpdate(context, transaction, manager, update);
+    return serializeUpdate(context, manager, update);
   });
 }
 
 /** An update that becomes urgent is pinned and alerts again. Any other edit only corrects the inbox text. */
-export async function editUpdate(context, user, updateId, changes) {
+export async function editUpdate(context, manager, updateId, changes) {
   await runInTransaction(context.pool, async (transaction) => {
     const update = await updateQueries.findUpdateForUpdate(transaction, updateId);
     assertUpdateExists(update);
     const editedUpdate = { ...update, ...changes };
     const becameUrgent = editedUpdate.urgent && !update.urgent;
     await attachUploads(transaction, {
-      ownerId: user.id,
+      ownerId: manager.id,
       fieldName: 'imageId',
       uploadIds: [editedUpdate.imageId],
       previousIds: [update.imageId],
@@ -117,17 +121,17 @@ export async function editUpdate(context, user, updateId, changes) {
 
     if (becameUrgent) {
       await deleteTargetNotifications(transaction, updateId);
-      await notifyOfUpdate(context, transaction, user, editedUpdate);
+      await notifyOfUpdate(context, transaction, manager, editedUpdate);
     } else {
       await updateTargetNotifications(transaction, updateId, editedUpdate);
     }
   });
-  return getUpdate(context, user, updateId);
+  return getUpdate(context, manager, updateId);
 }
 
-export async function unpinUpdate(context, user, updateId) {
+export async function unpinUpdate(context, manager, updateId) {
   await updateQueries.unpinUpdate(context.pool, updateId);
-  return getUpdate(context, user, updateId);
+  return getUpdate(context, manager, updateId);
 }
 
 export function deleteUpdate({ pool }, updateId) {

@@ -20,7 +20,7 @@ export async function listApprovals(context, page) {
 
 async function activatePendingUsers(context, transaction, manager, userIds) {
   for (const userId of userIds) {
-    await userQueries.updateUserStatus(transaction, userId, 'active');
+    await userQueries.updateUserStatus(transaction, { userId, status: 'active' });
     await issueKeyCard(context, transaction, userId);
     await auditAccountAction(context, transaction, { manager, userId, action: 'account.approved' });
   }

@@ -15,7 +15,7 @@ import {
 /** Locks the user's row and ends all of the user's access, whatever the status. The caller writes the audit entry. */
 export async function suspendAccount(context, transaction, userId) {
   await assertNotLastManager(transaction, await lockUser(transaction, userId));
-  await userQueries.updateUserStatus(transaction, userId, 'suspended');
+  await userQueries.updateUserStatus(transaction, { userId, status: 'suspended' });
   await revokeUserKeyCard(context, transaction, userId);
   await endUserSessions(context, transaction, { userId });
   await revokeOneTimeCode(transaction, userId);
@@ -39,7 +39,7 @@ export function reinstateUser(context, manager, userId) {
     const user = await lockUser(transaction, userId);
     assertUserStatus(user, ['suspended', 'active']);
     if (user.status === 'suspended') {
-      await userQueries.updateUserStatus(transaction, userId, 'active');
+      await userQueries.updateUserStatus(transaction, { userId, status: 'active' });
       await issueKeyCard(context, transaction, userId);
       await auditAccountAction(context, transaction, { manager, userId, action: 'account.reinstated' });
     }

@@ -15,7 +15,7 @@ const NOTIFICATION_BODIES_BY_ROLE = {
 
 async function changeRole(context, transaction, { manager, user, role }) {
   await assertNotLastManager(transaction, user);
-  await userQueries.updateUserRole(transaction, user.id, role);
+  await userQueries.updateUserRole(transaction, { userId: user.id, role });
   await auditAccountAction(context, transaction, {
     manager,
     userId: user.id,
@@ -36,7 +36,7 @@ function formatUnit(unit) {
 async function transferUser(context, transaction, { manager, user, unitId }) {
   const previousUnit = user.unitId && (await resolveUnit(transaction, user.unitId));
   const unit = unitId && (await resolveUnit(transaction, unitId));
-  await userQueries.updateUserUnit(transaction, user.id, unitId);
+  await userQueries.updateUserUnit(transaction, { userId: user.id, unitId });
   await withdrawEntryPermission(transaction, user.id);
   await transferExpectedVisitors(context, transaction, { hostId: user.id, unitId });
   await auditAccountAction(context, transaction, {
@@ -74,6 +74,6 @@ export function updateUserAssignment(context, manager, userId, changes) {
 
 /** The caller must hold the lock on the user's row, and writes the audit entry. */
 export async function clearUserUnit(transaction, userId) {
-  await userQueries.updateUserUnit(transaction, userId, null);
+  await userQueries.updateUserUnit(transaction, { userId, unitId: null });
   await withdrawEntryPermission(transaction, userId);
 }

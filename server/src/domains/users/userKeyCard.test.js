@@ -6,7 +6,8 @@ setUpTestServer();
 
 describe('keyCard of GET /users/:id', () => {
   it('is the latest card after a reissue', async () => {
-    const [manager, resident] = [await createManager(), await createResident()];
+    const manager = await createManager();
+    const resident = await createResident();
     await manager.client.post('/keycards', { userId: resident.id });
     const { body: latestCard } = await manager.client.post('/keycards', { userId: resident.id });
 
@@ -16,7 +17,8 @@ describe('keyCard of GET /users/:id', () => {
   });
 
   it('is null for a pending account', async () => {
-    const [manager, resident] = [await createManager(), await createResident({ status: 'pending' })];
+    const manager = await createManager();
+    const resident = await createResident({ status: 'pending' });
 
     const response = await manager.client.get(`/users/${resident.id}`);
 

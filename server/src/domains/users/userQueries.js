@@ -137,15 +137,15 @@ export async function hasOtherActiveManager(database, userId) {
   return manager !== null;
 }
 
-export function updateUserStatus(database, userId, status) {
+export function updateUserStatus(database, { userId, status }) {
   return executeStatement(database, 'UPDATE users SET status = $2 WHERE id = $1', [userId, status]);
 }
 
-export function updateUserRole(database, userId, role) {
+export function updateUserRole(database, { userId, role }) {
   return executeStatement(database, 'UPDATE users SET role = $2 WHERE id = $1', [userId, role]);
 }
 
-export function updateUserUnit(database, userId, unitId) {
+export function updateUserUnit(database, { userId, unitId }) {
   return executeStatement(database, 'UPDATE users SET unit_id = $2 WHERE id = $1', [userId, unitId]);
 }
 

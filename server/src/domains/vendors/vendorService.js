@@ -29,16 +29,16 @@ export async function createVendor({ pool }, input) {
   return vendorQueries.insertVendor(pool, { ...input, category });
 }
 
-export function updateVendor({ pool }, user, vendorId, changes) {
+export function updateVendor({ pool }, manager, vendorId, changes) {
   return runInTransaction(pool, async (transaction) => {
     const vendor = await vendorQueries.findVendorForUpdate(transaction, vendorId);
-    assertVendorVisible(vendor, user);
+    assertVendorVisible(vendor, manager);
     const updatedVendor = { ...vendor, ...changes };
     const category = await vendorQueries.resolveCategory(transaction, updatedVendor);
     return vendorQueries.updateVendor(transaction, { ...updatedVendor, category });
   });
 }
 
-export async function deleteVendor({ pool }, user, vendorId) {
-  assertVendorVisible(await vendorQueries.deleteVendor(pool, vendorId), user);
+export async function deleteVendor({ pool }, manager, vendorId) {
+  assertVendorVisible(await vendorQueries.deleteVendor(pool, vendorId), manager);
 }

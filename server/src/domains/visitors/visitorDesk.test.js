@@ -1,11 +1,11 @@
 import { addHours, subHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { suspendUser } from '../../../test/accountFixtures.js';
-import { listSortedStatuses, runConcurrently } from '../../../test/concurrency.js';
-import { lockTable, waitUntil } from '../../../test/faults/faultFixtures.js';
+import { listSortedStatuses, runConcurrently, waitForBlockedQueries } from '../../../test/concurrency.js';
+import { lockTable } from '../../../test/faults/faultFixtures.js';
 import { connectSocket, waitForEvent } from '../../../test/socketFixtures.js';
 import { listAuditEntries, listNotifications } from '../../../test/storedRecords.js';
-import { advanceClock, getContext, getSuccessBody, NOW, setUpTestServer } from '../../../test/testServer.js';
+import { advanceClock, getSuccessBody, NOW, setUpTestServer } from '../../../test/testServer.js';
 import { createManager, createResident, createStaff, createUnit } from '../../../test/userFixtures.js';
 import { createVisitor } from '../../../test/visitorFixtures.js';
 
@@ -20,13 +20,6 @@ async function createCheckedInVisitor(staff) {
   const visitor = await createVisitor(await createResident());
   await staff.client.post(`/visitors/${visitor.id}/check-in`);
   return visitor;
-}
-
-async function countBlockedQueries() {
-  const { rowCount } = await getContext().pool.query(
-    `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return rowCount;
 }
 
 describe('GET /visitors/desk', () => {
@@ -172,7 +165,7 @@ describe('POST /visitors/:id/undo-check-in', () => {
     await waitForBlockedWrite();
 
     const undo = getSuccessBody(manager.client.post(`/visitors/${visitor.id}/undo-check-in`));
-    await waitUntil(async () => expect(await countBlockedQueries()).toBe(2));
+    await waitForBlockedQueries(2);
     await Promise.all([unlockTable(), suspension]);
 
     expect(await undo).toMatchObject({ status: 'cancelled' });

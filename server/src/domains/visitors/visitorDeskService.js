@@ -82,7 +82,7 @@ export function checkInWalkIn(context, user, input) {
       hostId: null,
       windowStart: now,
       windowEnd: addHours(now, WALK_IN_WINDOW_HOURS),
-      createdAt: now,
+      now,
     });
     return recordCheckIn(context, transaction, user, visitorId);
   });

@@ -109,7 +109,7 @@ export function insertVisitor(database, visitor) {
       visitor.windowStart,
       visitor.windowEnd,
       visitor.passCode,
-      visitor.createdAt,
+      visitor.now,
     ],
   );
 }
@@ -156,7 +156,7 @@ export function releasePassCodes(database, cutoff) {
   );
 }
 
-/** Waits for a suspension in progress, and holds off a later one until the transaction ends. */
+/** Waits for a suspension in progress, and blocks a later one until the transaction ends. */
 export function findActiveHostForShare(transaction, visitorId) {
   return queryRow(
     transaction,

@@ -90,7 +90,7 @@ export function createVisitor({ pool, clock }, user, input) {
       ...input,
       hostId: host.id,
       unitId: host.unitId,
-      createdAt: now,
+      now,
     });
     return visitorQueries.findVisitorById(transaction, { visitorId, now });
   });

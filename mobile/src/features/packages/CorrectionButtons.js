@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { TextButton } from '../../components/TextButton';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDeletePackageMutation, useUndoCollectionMutation } from './packageApi';
 
 export function DeletePackageButton({ parcel }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [deletePackage] = useDeletePackageMutation();
   const [runDeletion, isDeleting] = useAction(
     async () => {
       await deletePackage(parcel.id).unwrap();
-      navigation.goBack();
+      closeScreen();
     },
     {
       successMessage: 'Package removed',

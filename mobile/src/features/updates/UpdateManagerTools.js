@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { ItemRow } from '../../components/ItemRow';
 import { TextButton } from '../../components/TextButton';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { formatCount } from '../../utils/textFormat';
 import { useDeleteUpdateMutation, useUnpinUpdateMutation } from './updateApi';
 
@@ -32,12 +32,12 @@ function PinRow({ update }) {
 }
 
 function DeleteUpdateButton({ update }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [deleteUpdate] = useDeleteUpdateMutation();
   const [runDelete, isDeleting] = useAction(
     async () => {
       await deleteUpdate(update.id).unwrap();
-      navigation.goBack();
+      closeScreen();
     },
     { confirmation: DELETE_CONFIRMATION, successMessage: 'Update deleted' },
   );

@@ -10,13 +10,15 @@ import { AvatarField } from '../../features/accounts/AvatarField';
 import { buildFormPhotos, usePhotoUploader } from '../../features/photos/uploadPhotos';
 import { useCurrentUser } from '../../features/session/sessionSlice';
 import { updateCurrentUser } from '../../features/session/sessionThunks';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
-export function EditProfileScreen({ navigation }) {
+export function EditProfileScreen() {
   const dispatch = useDispatch();
   const user = useCurrentUser();
   const uploadPhotos = usePhotoUploader();
   const [saveProfileDetails] = useSaveProfileDetailsMutation();
+  const closeScreen = useCloseScreen();
   const form = useSaveForm({
     schema: profileDetailsSchema,
     defaultValues: {
@@ -31,7 +33,7 @@ export function EditProfileScreen({ navigation }) {
     },
     onSaved() {
       announceSuccess('Profile saved');
-      navigation.goBack();
+      closeScreen();
     },
   });
 

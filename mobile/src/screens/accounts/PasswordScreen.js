@@ -7,17 +7,19 @@ import { announceSuccess } from '../../components/toasts';
 import { useChangePasswordMutation } from '../../features/accounts/accountApi';
 import { NewPasswordField } from '../../features/accounts/NewPasswordField';
 import { PadlockArtwork } from '../../features/accounts/PadlockArtwork';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
-export function PasswordScreen({ navigation }) {
+export function PasswordScreen() {
   const [changePassword] = useChangePasswordMutation();
+  const closeScreen = useCloseScreen();
   const form = useSaveForm({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     onSave: (values) => changePassword(values).unwrap(),
     onSaved() {
       announceSuccess('Password changed');
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -8,6 +8,7 @@ import { buildingApi, useUpdateBuildingMutation } from '../../features/building/
 import { BuildingPreview } from '../../features/building/BuildingPreview';
 import { CurrencyField, TimeZoneField } from '../../features/building/SettingFields';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const TITLE = 'Building settings';
@@ -21,15 +22,16 @@ function buildDefaultValues({ isConfigured, name, timeZone, currency, deskPhone 
   return { ...values, name: '', timeZone: isTimeZone(PHONE_TIME_ZONE) ? PHONE_TIME_ZONE : timeZone };
 }
 
-function BuildingSettingsForm({ building, navigation }) {
+function BuildingSettingsForm({ building }) {
   const [updateBuilding] = useUpdateBuildingMutation();
+  const closeScreen = useCloseScreen();
   const form = useSaveForm({
     schema: buildingSchema,
     defaultValues: buildDefaultValues(building),
     onSave: (values) => updateBuilding(values).unwrap(),
     onSaved() {
       announceSuccess('Settings saved');
-      navigation.goBack();
+      closeScreen();
     },
   });
   const { name, timeZone } = useWatch({ control: form.control });
@@ -57,13 +59,13 @@ function BuildingSettingsForm({ building, navigation }) {
   );
 }
 
-export function BuildingSettingsScreen({ navigation }) {
+export function BuildingSettingsScreen() {
   const query = useCachedQuery(buildingApi.endpoints.getBuilding);
   return (
     <QueryScreen title={TITLE} query={query}>
       {(building) => (
         // The key restarts the form when fetched settings replace an outdated cached copy.
-        <BuildingSettingsForm key={JSON.stringify(building)} building={building} navigation={navigation} />
+        <BuildingSettingsForm key={JSON.stringify(building)} building={building} />
       )}
     </QueryScreen>
   );

@@ -13,6 +13,7 @@ import { offboardingApi, useMoveOutUserMutation } from '../../features/offboardi
 import { useAction } from '../../hooks/useAction';
 import { useBuilding } from '../../hooks/useAppContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 
 function EffectRows({ effects, tone }) {
   return (
@@ -43,9 +44,10 @@ function MoveOutPreview({ preview, onRefresh }) {
   );
 }
 
-function MoveOutButton({ user, onMovedOut }) {
+function MoveOutButton({ user }) {
+  const closeScreen = useCloseScreen();
   const [moveOutUser] = useMoveOutUserMutation();
-  const [runMoveOut, isMovingOut] = useAction(() => moveOutUser(user.id).unwrap().then(onMovedOut), {
+  const [runMoveOut, isMovingOut] = useAction(() => moveOutUser(user.id).unwrap().then(closeScreen), {
     successMessage: `${user.name} has moved out`,
     confirmation: {
       title: `Move ${user.name} out?`,
@@ -57,13 +59,13 @@ function MoveOutButton({ user, onMovedOut }) {
   return <Button label="Move out" variant="danger" isBusy={isMovingOut} onPress={runMoveOut} />;
 }
 
-export function MoveOutScreen({ navigation, route }) {
+export function MoveOutScreen({ route }) {
   const query = useCachedQuery(offboardingApi.endpoints.getMoveOutPreview, route.params.id);
   return (
     <Screen
       title="Review move-out"
       offlineHint="Reconnect to move someone out"
-      footer={query.data && <MoveOutButton user={query.data.user} onMovedOut={() => navigation.goBack()} />}
+      footer={query.data && <MoveOutButton user={query.data.user} />}
     >
       <QueryContent query={query} layout="rows">
         {(preview) => <MoveOutPreview preview={preview} onRefresh={query.refetch} />}

@@ -7,19 +7,21 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { announceSuccess } from '../../components/toasts';
 import { useRecordCollectionMutation } from '../../features/packages/packageApi';
 import { ShippingLabel } from '../../features/packages/ShippingLabel';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 /** Records that someone other than a recipient collected `params.parcel`. */
-export function CollectionFormScreen({ navigation, route }) {
+export function CollectionFormScreen({ route }) {
   const { parcel } = route.params;
   const [recordCollection] = useRecordCollectionMutation();
+  const closeScreen = useCloseScreen();
   const form = useSaveForm({
     schema: packageCollectionSchema,
     defaultValues: { collectorName: '' },
     onSave: (values) => recordCollection({ id: parcel.id, ...values }).unwrap(),
     onSaved({ collectorName }) {
       announceSuccess(`Handed to ${collectorName}`);
-      navigation.goBack();
+      closeScreen();
     },
   });
 

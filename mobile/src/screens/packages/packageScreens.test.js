@@ -1,8 +1,10 @@
+import { EventEmitter, once } from 'node:events';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns';
 import { buildPage } from '../../../test/fakeBackend';
-import { fillField, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
+import { fillField, openScreen, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
 import { RESIDENT, STAFF } from '../../../test/userFixtures';
+import { rootNavigation } from '../../navigation/rootNavigation';
 
 const PARCEL = {
   id: 'package-1',
@@ -135,6 +137,23 @@ describe('PackageScreen', () => {
     await pressButton('Yes, remove it');
 
     expect(await screen.findByText('Package removed')).toBeOnTheScreen();
+  });
+
+  it('leaves the list open when a removal finishes after Back', async () => {
+    const { backend } = await renderPackageScreen('Packages');
+    const responseEvents = new EventEmitter();
+    const response = once(responseEvents, 'send');
+    backend.setRoute('DELETE /packages/package-1', () => response);
+    openScreen('Package', { id: PARCEL.id });
+    await pressButton('Remove package');
+    await pressButton('Yes, remove it');
+    await waitForRequest(backend, 'DELETE /packages/package-1');
+    await pressButton('Back');
+
+    responseEvents.emit('send');
+
+    await screen.findByText('Package removed');
+    expect(rootNavigation.getCurrentRoute().name).toBe('Packages');
   });
 
   it('undoes a collection after confirmation', async () => {

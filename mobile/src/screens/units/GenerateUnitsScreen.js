@@ -8,6 +8,7 @@ import { TextField } from '../../components/forms/TextField';
 import { announceSuccess } from '../../components/toasts';
 import { LayoutPreview } from '../../features/units/LayoutPreview';
 import { useGenerateUnitsMutation } from '../../features/units/unitApi';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { spacing } from '../../styles/tokens';
 import { formatCount, joinDetails } from '../../utils/textFormat';
@@ -28,8 +29,9 @@ const PATTERN_OPTIONS = [
   { value: 'sequence', label: 'In order: 1, 2, 3' },
 ];
 
-export function GenerateUnitsScreen({ navigation }) {
+export function GenerateUnitsScreen() {
   const [generateUnits] = useGenerateUnitsMutation();
+  const closeScreen = useCloseScreen();
   const form = useSaveForm({
     schema: unitLayoutSchema,
     defaultValues: DEFAULT_LAYOUT,
@@ -37,7 +39,7 @@ export function GenerateUnitsScreen({ navigation }) {
     onSaved({ newCount, existingCount }) {
       const existingText = existingCount > 0 && `${existingCount} already here`;
       announceSuccess(joinDetails(`${formatCount(newCount, 'unit')} added`, existingText));
-      navigation.goBack();
+      closeScreen();
     },
   });
   const values = useWatch({ control: form.control });

@@ -10,6 +10,7 @@ import { announceSuccess } from '../../components/toasts';
 import { ImportInstructions } from '../../features/units/ImportInstructions';
 import { ImportReport } from '../../features/units/ImportReport';
 import { useUnitImport } from '../../features/units/useUnitImport';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { formatCount } from '../../utils/textFormat';
 
 function getPrimaryAction({ preview, chooseFile, importFile, retryPreview }) {
@@ -26,11 +27,12 @@ function getPrimaryAction({ preview, chooseFile, importFile, retryPreview }) {
   };
 }
 
-export function ImportUnitsScreen({ navigation }) {
+export function ImportUnitsScreen() {
+  const closeScreen = useCloseScreen();
   const unitImport = useUnitImport({
     onImported({ newCount }) {
       announceSuccess(`${formatCount(newCount, 'unit')} added`);
-      navigation.goBack();
+      closeScreen();
     },
   });
   const { preview, chooseFile, isBusy } = unitImport;

@@ -14,14 +14,16 @@ import {
   useUpdateUnitMutation,
 } from '../../features/units/unitApi';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 // The numeric keypad of iOS has no minus sign.
 const SIGNED_NUMBER_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
 
-function DeleteUnitButton({ unit, onDeleted }) {
+function DeleteUnitButton({ unit }) {
+  const closeScreen = useCloseScreen();
   const [deleteUnit] = useDeleteUnitMutation();
-  const [runDeletion, isDeleting] = useAction(() => deleteUnit(unit.id).unwrap().then(onDeleted), {
+  const [runDeletion, isDeleting] = useAction(() => deleteUnit(unit.id).unwrap().then(closeScreen), {
     successMessage: 'Unit deleted',
     confirmation: {
       title: `Delete unit ${unit.label}?`,
@@ -35,17 +37,18 @@ function DeleteUnitButton({ unit, onDeleted }) {
 }
 
 /** Edits `params.unit`, or adds a unit. */
-export function UnitFormScreen({ navigation, route }) {
+export function UnitFormScreen({ route }) {
   const unit = route.params?.unit;
   const [createUnit] = useCreateUnitMutation();
   const [updateUnit] = useUpdateUnitMutation();
+  const closeScreen = useCloseScreen();
   const form = useSaveForm({
     schema: unitSchema,
     defaultValues: { label: unit?.label ?? '', floor: String(unit?.floor ?? '') },
     onSave: (values) => (unit ? updateUnit({ id: unit.id, ...values }) : createUnit(values)).unwrap(),
     onSaved({ label }) {
       announceSuccess(`Unit ${label} ${unit ? 'updated' : 'added'}`);
-      navigation.goBack();
+      closeScreen();
     },
   });
   const residentNames = unit?.residentNames ?? [];
@@ -89,7 +92,7 @@ export function UnitFormScreen({ navigation, route }) {
           ))}
         </RowGroup>
       )}
-      {isDeletable && <DeleteUnitButton unit={unit} onDeleted={() => navigation.goBack()} />}
+      {isDeletable && <DeleteUnitButton unit={unit} />}
     </FormScreen>
   );
 }

@@ -13,6 +13,7 @@ import { UnitOccupancyNotice } from '../../features/users/UnitOccupancyNotice';
 import { userApi, useReinstateUserMutation } from '../../features/users/userApi';
 import { useAction } from '../../hooks/useAction';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 
 function ReinstateButton({ user }) {
   const [reinstateUser] = useReinstateUserMutation();
@@ -34,13 +35,14 @@ function ReinstateButton({ user }) {
   );
 }
 
-export function PersonScreen({ navigation, route }) {
+export function PersonScreen({ route }) {
+  const closeScreen = useCloseScreen();
   const isOwnAccount = useCurrentUser().id === route.params.id;
   const query = useCachedQuery(userApi.endpoints.getUser, route.params.id);
 
   function renderFooter(user) {
     if (user.status === 'pending') {
-      return <ApprovalButtons user={user} onRejected={navigation.goBack} />;
+      return <ApprovalButtons user={user} onRejected={closeScreen} />;
     }
     return user.status === 'suspended' && <ReinstateButton user={user} />;
   }

@@ -8,18 +8,20 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { announceSuccess } from '../../components/toasts';
 import { UnitField } from '../../features/units/UnitField';
 import { useUpdateUserMutation } from '../../features/users/userApi';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
-export function UnitTransferScreen({ navigation, route }) {
+export function UnitTransferScreen({ route }) {
   const { user } = route.params;
   const [updateUser] = useUpdateUserMutation();
+  const closeScreen = useCloseScreen();
   const form = useSaveForm({
     schema: unitTransferSchema,
     defaultValues: { unitId: null },
     onSave: ({ unitId }) => updateUser({ id: user.id, unitId }).unwrap(),
     onSaved({ unitLabel }) {
       announceSuccess(`${user.name} is now in unit ${unitLabel}`);
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { fillField, getText, pressButton, pressTab } from '../support/actions.js';
+import { fillField, getText, pressButton } from '../support/actions.js';
 import { decodeKeyCardCode, verifyAtReader } from '../support/keyCardCode.js';
 import { test } from '../support/productionServer.js';
 
@@ -80,9 +80,7 @@ async function signUpResident(page) {
 }
 
 async function approveResident(page) {
-  await pressTab(page, 'More');
-  await getText(page, 'Manager console').click();
-  await getText(page, 'Approvals').click();
+  await getText(page, '1 resident to approve').click();
   await pressButton(page, `Approve ${RESIDENT.name}`);
 }
 

@@ -50,6 +50,7 @@ export const test = baseTest.extend({
 
       async openApp() {
         const browserContext = await browser.newContext({
+          // Chromium treats a page that Playwright fulfills as a public site, and the API is on loopback.
           permissions: ['clipboard-write', 'local-network-access'],
         });
         browserContexts.push(browserContext);

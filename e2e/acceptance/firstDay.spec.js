@@ -50,7 +50,7 @@ async function inviteStaff(page) {
 async function addAmenity(page) {
   await getText(page, 'Add an amenity').click();
   await fillField(page, 'Name', 'Roof terrace');
-  await pressButton(page, 'Create amenity');
+  await pressButton(page, 'Save amenity');
   await expect(getText(page, '4 of 5 done')).toBeVisible();
 }
 

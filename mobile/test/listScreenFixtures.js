@@ -28,7 +28,15 @@ const ACCESS_EVENT = { id: 'entry-1', holder: PERSON, readerName: 'Front door', 
 const AUDIT_ENTRY = { id: 'entry-1', action: 'account.approved', subjectName: ROW_TEXT, createdAt };
 const CHARGE = { id: 'charge-1', description: ROW_TEXT, amountCents: 2500, currency: 'USD', createdAt };
 const CHARGE_TOTALS = { chargedCents: 2500, refundedCents: 0, netCents: 2500 };
-const EVENT = { id: 'event-1', title: ROW_TEXT, start: tomorrow, end: tomorrow, capacity: 6, rsvpCount: 1 };
+const EVENT = {
+  id: 'event-1',
+  title: ROW_TEXT,
+  scene: 'lounge',
+  start: tomorrow,
+  end: tomorrow,
+  capacity: 6,
+  rsvpCount: 1,
+};
 const PARCEL = { id: 'package-1', carrier: ROW_TEXT, status: 'waiting', recipients: [], createdAt };
 const POLL = { id: 'poll-1', question: ROW_TEXT, options: [], totalVotes: null, closesAt: tomorrow };
 const REPORTED_POST = {

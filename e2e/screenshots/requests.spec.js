@@ -1,7 +1,8 @@
-import { fillField, openScreen, pressButton, pressTab, setOffline } from '../support/actions.js';
+import { fillField, getText, openScreen, pressButton, pressTab, setOffline } from '../support/actions.js';
 import { captureScreen, LONG_NAME } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
 import { testListStates } from '../support/listStates.js';
+import { addPhotos } from '../support/photos.js';
 
 const TAP_DESCRIPTION = 'The kitchen tap leaks at the base and water pools in the cabinet below.';
 
@@ -97,6 +98,10 @@ test('request queue', async ({ openApp }) => {
   await captureScreen(page, 'requests/queue-completed', { readyText: 'Recently closed' });
   await pressButton(page, 'New request');
   await captureScreen(page, 'requests/staff-form', { readyText: 'Send request' });
+  await pressButton(page, 'Resident: Choose a resident');
+  await getText(page, 'Amara Diallo').click();
+  await addPhotos(page);
+  await captureScreen(page, 'requests/staff-form-filled', { readyText: '1 of 3 photos' });
 });
 
 test('request for staff', async ({ openApp }) => {

@@ -3,6 +3,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useBlockPerson, useUnblockPerson } from '../blocks/useBlockPerson';
 import { ListingSummaryRow } from '../listings/ListingSummaryRow';
+import { ConversationBanner } from './ConversationBanner';
+import { describeNeighbor } from './conversationLabels';
 
 export function DirectDetails({ conversation: { peer, listing, closedReason } }) {
   const [blockPerson] = useBlockPerson(peer);
@@ -10,6 +12,7 @@ export function DirectDetails({ conversation: { peer, listing, closedReason } })
 
   return (
     <>
+      <ConversationBanner people={[peer]} title={peer.name} caption={describeNeighbor(peer)} />
       {listing && (
         <>
           <SectionHeading title="About this listing" />

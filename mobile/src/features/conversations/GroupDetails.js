@@ -5,9 +5,11 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useActionMenu } from '../../components/sheets/useActionMenu';
 import { useAction } from '../../hooks/useAction';
+import { formatCount } from '../../utils/textFormat';
 import { useBlockItem } from '../blocks/useBlockItem';
 import { useCurrentUser } from '../session/sessionSlice';
 import { useLeaveGroupMutation } from './conversationApi';
+import { ConversationBanner } from './ConversationBanner';
 import { NeighborRow } from './NeighborRow';
 import { useMessageItem } from './useMessageItem';
 
@@ -39,6 +41,11 @@ export function GroupDetails({ group }) {
 
   return (
     <>
+      <ConversationBanner
+        people={group.members}
+        title={group.name}
+        caption={formatCount(group.members.length, 'member')}
+      />
       <RowGroup>
         {group.members.length < MAX_GROUP_SIZE && (
           <ItemRow

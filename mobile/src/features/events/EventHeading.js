@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useBuilding } from '../../hooks/useAppContext';
-import { colors, spacing } from '../../styles/tokens';
+import { colors, radii, spacing } from '../../styles/tokens';
 import { DateTile } from './DateTile';
 import { formatCountdown, isEventClosed } from './eventLabels';
 
@@ -9,23 +9,38 @@ export function EventHeading({ event }) {
   const { timeZone } = useBuilding();
   const isClosed = isEventClosed(event);
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
+    <View>
+      <View style={styles.dateRow}>
+        <View style={styles.dateFrame}>
+          <DateTile date={event.start} tone={isClosed ? 'neutral' : 'primary'} />
+        </View>
         {!isClosed && (
-          <AppText variant="control" color={colors.primary}>
+          <AppText variant="control" color={colors.primary} style={styles.countdown}>
             {formatCountdown(event, timeZone)}
           </AppText>
         )}
-        <AppText role="heading" variant="display">
-          {event.title}
-        </AppText>
       </View>
-      <DateTile date={event.start} tone={isClosed ? 'neutral' : 'primary'} />
+      <AppText role="heading" variant="display">
+        {event.title}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  text: { flex: 1, alignSelf: 'center' },
+  // The date overlaps the picture above.
+  dateRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    marginTop: -44,
+    marginBottom: spacing.xs,
+  },
+  dateFrame: {
+    marginLeft: -spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  countdown: { flex: 1, paddingBottom: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { colors, radii, sizes, spacing } from '../../styles/tokens';
 
 const LAYOUTS_BY_COLUMN_COUNT = {
   1: { width: '100%', aspectRatio: 16 / 9 },
-  2: { width: '50%', aspectRatio: 4 / 3 },
+  2: { width: '50%', aspectRatio: 1 },
   3: { width: '33.33%', aspectRatio: 1 },
 };
 

@@ -1,5 +1,5 @@
 import { MAX_POST_IMAGE_COUNT } from '@fanlight/contracts/posts';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Caption, MAX_FONT_SCALE } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -79,8 +79,9 @@ function PostAttachments({ form }) {
 export function PostEditor({ form }) {
   const user = useCurrentUser();
   const author = { ...user, unitLabel: user.isUnitVisible ? user.unitLabel : null };
+  const photos = useWatch({ control: form.control, name: 'photos' });
   return (
-    <Panel style={styles.editor}>
+    <Panel style={photos.length === 0 && styles.textOnlyEditor}>
       <Byline person={author} detail="To everyone in the building" />
       <PostTextInput form={form} />
       <PostAttachments form={form} />
@@ -89,7 +90,7 @@ export function PostEditor({ form }) {
 }
 
 const styles = StyleSheet.create({
-  editor: { flexGrow: 1 },
+  textOnlyEditor: { flexGrow: 1 },
   input: {
     ...typography.title,
     fontFamily: fonts.regular,

@@ -27,7 +27,7 @@ export function PostTemplates({ form }) {
   }
   return (
     <>
-      <SectionHeading title="Need a start?" />
+      <SectionHeading title="Need an idea?" />
       <View style={styles.grid}>
         {TEMPLATES.map(({ label, icon, tone, text }) => (
           <Panel key={label} aria-label={label} onPress={() => applyTemplate(text)} style={styles.template}>

@@ -1,12 +1,10 @@
 import { isClosedStatus } from '@fanlight/contracts/requests';
 import { useState } from 'react';
-import { PagedList } from '../../components/lists/PagedList';
 import { SectionFilters } from '../../components/SectionFilters';
 import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
 import { useCurrentUser } from '../session/sessionSlice';
 import { NO_REQUEST_FILTER } from './requestApi';
-import { renderRequestCard } from './RequestCard';
-import { ToolboxArtwork } from './ToolboxArtwork';
+import { RequestList } from './RequestList';
 import { isUnsentRequest, useRequestList } from './useRequestList';
 
 const EMPTY_TEXTS_BY_FILTER_NAME = {
@@ -48,7 +46,7 @@ function getSectionTitle(item) {
   return item.priority === 'urgent' ? 'Urgent' : 'Normal priority';
 }
 
-export function RequestQueue({ createAction }) {
+export function RequestQueue() {
   const user = useCurrentUser();
   const [filterName, setFilterName] = useState('open');
   const list = useRequestList(buildFilter(filterName, user));
@@ -57,18 +55,11 @@ export function RequestQueue({ createAction }) {
   return (
     <>
       <SectionFilters options={buildFilterOptions(counts)} value={filterName} onChange={setFilterName} />
-      <PagedList
+      <RequestList
         key={filterName}
         list={list}
-        layout="cards"
-        renderItem={renderRequestCard}
         getSectionTitle={getSectionTitle}
-        floatingAction={createAction}
-        empty={{
-          ...EMPTY_TEXTS_BY_FILTER_NAME[filterName],
-          artwork: <ToolboxArtwork />,
-          action: createAction,
-        }}
+        emptyTexts={EMPTY_TEXTS_BY_FILTER_NAME[filterName]}
       />
     </>
   );

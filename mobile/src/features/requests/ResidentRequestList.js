@@ -1,9 +1,9 @@
 import { isClosedStatus } from '@fanlight/contracts/requests';
-import { PagedList } from '../../components/lists/PagedList';
 import { NO_REQUEST_FILTER } from './requestApi';
-import { renderRequestCard } from './RequestCard';
-import { ToolboxArtwork } from './ToolboxArtwork';
+import { RequestList } from './RequestList';
 import { isUnsentRequest, useRequestList } from './useRequestList';
+
+const EMPTY_TEXTS = { title: 'Nothing to fix', hint: 'If something breaks, tell us here.' };
 
 function getSectionTitle(item) {
   if (isUnsentRequest(item)) {
@@ -12,21 +12,7 @@ function getSectionTitle(item) {
   return isClosedStatus(item.status) ? 'Past' : 'Open';
 }
 
-export function ResidentRequestList({ createAction }) {
+export function ResidentRequestList() {
   const list = useRequestList(NO_REQUEST_FILTER);
-  return (
-    <PagedList
-      list={list}
-      layout="cards"
-      renderItem={renderRequestCard}
-      getSectionTitle={getSectionTitle}
-      floatingAction={createAction}
-      empty={{
-        artwork: <ToolboxArtwork />,
-        title: 'Nothing to fix',
-        hint: 'If something breaks, tell us here.',
-        action: createAction,
-      }}
-    />
-  );
+  return <RequestList list={list} getSectionTitle={getSectionTitle} emptyTexts={EMPTY_TEXTS} />;
 }

@@ -14,8 +14,8 @@ const ARTWORK_BY_CATEGORY = new Map([
   ['Food & drink', { Drawing: CoffeeDrawing, backdropColor: artworkColors.cream }],
   ['Cleaning', { Drawing: WasherDrawing, backdropColor: artworkColors.lightBlue }],
   ['Fitness', { Drawing: WeightsDrawing, backdropColor: tones.success.fill }],
-  ['Pets', { Drawing: DogDrawing, backdropColor: artworkColors.paleOrange }],
   ['Home services', { Drawing: PaintDrawing, backdropColor: artworkColors.cream }],
+  ['Pets', { Drawing: DogDrawing, backdropColor: artworkColors.paleOrange }],
   ['Moving', { Drawing: TruckDrawing, backdropColor: artworkColors.lightBlue }],
 ]);
 const DEFAULT_ARTWORK = { Drawing: StorefrontDrawing, backdropColor: artworkColors.paleOrange };

@@ -43,7 +43,7 @@ export function DealFields({ form }) {
   const [dealText, promoCode] = useWatch({ control: form.control, name: ['dealText', 'promoCode'] });
   return (
     <>
-      <SectionHeading title="Resident offer" />
+      <SectionHeading title="Exclusive deal" />
       <DealCoupon
         dealText={dealText.trim()}
         promoCode={promoCode.trim()}

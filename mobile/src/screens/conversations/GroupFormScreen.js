@@ -9,10 +9,11 @@ import {
   useRenameGroupMutation,
   useStartConversationMutation,
 } from '../../features/conversations/conversationApi';
-import { GroupPreview } from '../../features/conversations/GroupPreview';
+import { ConversationBanner } from '../../features/conversations/ConversationBanner';
 import { NeighborRow } from '../../features/conversations/NeighborRow';
 import { useCurrentUser } from '../../features/session/sessionSlice';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { formatCount } from '../../utils/textFormat';
 
 const NAME_SUGGESTIONS = ['Our floor', 'Dog walkers', 'Book club', 'Parents'];
 
@@ -54,7 +55,11 @@ export function GroupFormScreen({ navigation, route }) {
       form={form}
       submitLabel={group ? 'Save name' : 'Create group'}
     >
-      <GroupPreview name={typedName.trim() || 'Name your group'} members={members} />
+      <ConversationBanner
+        people={members}
+        title={typedName.trim() || 'Name your group'}
+        caption={formatCount(members.length, 'member')}
+      />
       <SuggestionField
         form={form}
         name="name"

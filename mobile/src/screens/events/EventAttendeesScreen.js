@@ -2,13 +2,13 @@ import { useCallback } from 'react';
 import { ItemRow } from '../../components/ItemRow';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/lists/PagedList';
-import { PersonAvatar } from '../../components/PersonAvatar';
 import { RowGroup } from '../../components/RowGroup';
+import { describeNeighbor } from '../../features/conversations/conversationLabels';
+import { NeighborRow } from '../../features/conversations/NeighborRow';
 import { DateTile } from '../../features/events/DateTile';
 import { eventApi } from '../../features/events/eventApi';
 import { EventArtwork } from '../../features/events/EventArtwork';
 import { formatRsvpCount } from '../../features/events/eventLabels';
-import { formatUnit, ROLE_LABELS } from '../../features/people/peopleLabels';
 import { useBuilding } from '../../hooks/useAppContext';
 import { useCachedList, useCachedQuery } from '../../hooks/useCachedQuery';
 import { joinDetails } from '../../utils/textFormat';
@@ -26,13 +26,9 @@ export function EventAttendeesScreen({ route }) {
   const list = useCachedList(eventApi.endpoints.listAttendees, route.params.id);
   const renderAttendee = useCallback(
     (person) => (
-      <ItemRow
-        leading={<PersonAvatar person={person} />}
-        title={person.name}
-        subtitle={joinDetails(
-          formatUnit(person.unitLabel) ?? ROLE_LABELS[person.role],
-          formatAge(person.respondedAt, timeZone),
-        )}
+      <NeighborRow
+        person={person}
+        subtitle={joinDetails(describeNeighbor(person), formatAge(person.respondedAt, timeZone))}
       />
     ),
     [timeZone],

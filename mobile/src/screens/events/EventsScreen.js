@@ -6,7 +6,6 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { eventApi } from '../../features/events/eventApi';
 import { EventArtwork } from '../../features/events/EventArtwork';
 import { EventCard } from '../../features/events/EventCard';
-import { isEventClosed } from '../../features/events/eventLabels';
 import { useCurrentUser } from '../../features/session/sessionSlice';
 import { useCachedList } from '../../hooks/useCachedQuery';
 import { spacing } from '../../styles/tokens';
@@ -29,10 +28,10 @@ export function EventsScreen({ navigation }) {
   const [period, setPeriod] = useState('upcoming');
   const otherPeriod = period === 'upcoming' ? 'past' : 'upcoming';
   const list = useCachedList(eventApi.endpoints.listEvents, { period });
-  const nextEventId = list.items?.find((event) => !isEventClosed(event))?.id;
+  const featuredEventId = list.items?.find((event) => !event.cancelledAt)?.id;
   const renderEvent = useCallback(
-    (event) => <EventCard event={event} isFeatured={event.id === nextEventId} />,
-    [nextEventId],
+    (event) => <EventCard event={event} isFeatured={event.id === featuredEventId} />,
+    [featuredEventId],
   );
   const createAction = isManager(user) && {
     label: 'New event',

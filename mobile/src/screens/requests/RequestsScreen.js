@@ -3,12 +3,7 @@ import { RequestQueue } from '../../features/requests/RequestQueue';
 import { ResidentRequestList } from '../../features/requests/ResidentRequestList';
 import { useCurrentUser } from '../../features/session/sessionSlice';
 
-export function RequestsScreen({ navigation }) {
+export function RequestsScreen() {
   const user = useCurrentUser();
-  const createAction = { label: 'New request', onPress: () => navigation.navigate('RequestForm') };
-  return hasStaffAccess(user) ? (
-    <RequestQueue createAction={createAction} />
-  ) : (
-    <ResidentRequestList createAction={createAction} />
-  );
+  return hasStaffAccess(user) ? <RequestQueue /> : <ResidentRequestList />;
 }

@@ -83,6 +83,15 @@ describe('a request made offline', () => {
     return app;
   }
 
+  it('can be started from a list that was never cached', async () => {
+    setNetworkConnected(false);
+    await renderApp({ screenName: 'Tabs', params: { screen: 'Services' } });
+
+    await pressButton('New request');
+
+    expect(await screen.findByText('What needs fixing?')).toBeVisible();
+  });
+
   it('is still pending after a restart', async () => {
     const app = await submitOffline();
 

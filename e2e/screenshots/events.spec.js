@@ -1,4 +1,4 @@
-import { fillField, getText, openScreen, pressButton } from '../support/actions.js';
+import { fillField, getText, openScreen, pressButton, setOffline } from '../support/actions.js';
 import { captureScreen, LONG_NAME } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
 import { testListStates } from '../support/listStates.js';
@@ -23,6 +23,8 @@ test('resident events', async ({ openApp }) => {
   await captureScreen(page, 'events/past', { readyText: 'Board game night' });
   await getText(page, 'Welcome breakfast').click();
   await captureScreen(page, 'events/detail-ended', { readyText: 'This event has ended.' });
+  await setOffline(page, true);
+  await captureScreen(page, 'events/detail-offline', { readyText: 'Offline' });
 });
 
 test('manager events', async ({ openApp }) => {

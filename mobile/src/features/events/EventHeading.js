@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { useBuilding } from '../../hooks/useAppContext';
+import { useBuilding, useIsOffline } from '../../hooks/useAppContext';
 import { colors, radii, spacing } from '../../styles/tokens';
 import { DateTile } from './DateTile';
 import { formatCountdown, isEventClosed } from './eventLabels';
 
 export function EventHeading({ event }) {
   const { timeZone } = useBuilding();
+  const isOffline = useIsOffline();
   const isClosed = isEventClosed(event);
   return (
-    <View>
+    <View style={!isOffline && styles.pictureOverlap}>
       <View style={styles.dateRow}>
         <View style={styles.dateFrame}>
           <DateTile date={event.start} tone={isClosed ? 'neutral' : 'primary'} />
@@ -28,12 +29,12 @@ export function EventHeading({ event }) {
 }
 
 const styles = StyleSheet.create({
-  // The date overlaps the picture above.
+  // Offline, the banner is between the picture and the date.
+  pictureOverlap: { marginTop: -44 },
   dateRow: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.sm,
-    marginTop: -44,
     marginBottom: spacing.xs,
   },
   dateFrame: {

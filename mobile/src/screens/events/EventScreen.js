@@ -52,7 +52,7 @@ function EventContent({ event, navigation, onRefresh }) {
       title={event.title}
       hero={<ScenePicture scene={event.scene} style={StyleSheet.absoluteFill} />}
       heroHeight={HERO_HEIGHT}
-      offlineHint="Reconnect to RSVP"
+      offlineHint={isClosed ? undefined : 'Reconnect to RSVP'}
       headerAction={isEditable && { icon: 'pencil-outline', label: 'Edit event', onPress: openForm }}
       footer={!isClosed && <RsvpFooter event={event} />}
       onRefresh={onRefresh}

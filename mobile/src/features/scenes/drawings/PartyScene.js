@@ -20,7 +20,7 @@ const {
 // Positions along the curve of the bunting's string.
 const PENNANTS = [
   { x: 39, y: 42, angle: 11, fill: orange },
-  { x: 78, y: 48, angle: 8, fill: white },
+  { x: 78, y: 48, angle: 8, fill: blue },
   { x: 117, y: 53, angle: 6, fill: green },
   { x: 156, y: 56, angle: 3, fill: amber },
   { x: 195, y: 57, angle: 0, fill: orange },

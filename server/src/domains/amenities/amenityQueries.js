@@ -47,14 +47,14 @@ export function findAmenityForUpdate(transaction, amenityId) {
   ]);
 }
 
-export function insertAmenity(database, amenity) {
+export function insertAmenity(database, { now, ...amenity }) {
   return queryRow(
     database,
     `INSERT INTO amenities (name, rules, slot_minutes, open_time, close_time, capacity, fee_cents,
                             max_active_per_user, cancel_hours, max_advance_days, scene, image_id, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
      RETURNING ${AMENITY_COLUMNS}`,
-    [...listEditableValues(amenity), amenity.now],
+    [...listEditableValues(amenity), now],
   );
 }
 

@@ -39,7 +39,7 @@ export function findAmenityUsage(database, { amenityId, userId, period, now }) {
   );
 }
 
-export function insertBooking(database, booking) {
+export function insertBooking(database, { now, ...booking }) {
   return queryRow(
     database,
     `INSERT INTO bookings (amenity_id, user_id, unit_id, starts_at, ends_at, status, hold_expires_at,
@@ -56,7 +56,7 @@ export function insertBooking(database, booking) {
       booking.holdExpiresAt,
       booking.feeCents,
       booking.cancelDeadline,
-      booking.now,
+      now,
     ],
   );
 }

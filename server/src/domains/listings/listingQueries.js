@@ -59,7 +59,7 @@ export function listSellerListingsForUpdate(transaction, sellerId) {
   );
 }
 
-export function insertListing(database, listing) {
+export function insertListing(database, { now, ...listing }) {
   return queryRow(
     database,
     `INSERT INTO listings (seller_id, title, description, price_cents, condition, photo_ids, created_at)
@@ -72,7 +72,7 @@ export function insertListing(database, listing) {
       listing.priceCents,
       listing.condition,
       listing.photoIds,
-      listing.now,
+      now,
     ],
   );
 }

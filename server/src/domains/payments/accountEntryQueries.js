@@ -12,7 +12,7 @@ const SELECT_ENTRIES = `
 
 const LATEST_FIRST = { createdAt: TIME_DESCENDING, id: ID_TIEBREAK };
 
-export function insertAccountEntry(database, entry) {
+export function insertAccountEntry(database, { now, ...entry }) {
   return executeStatement(
     database,
     `INSERT INTO account_entries (idempotency_key, booking_id, payer_id, unit_id, amount_cents, currency,
@@ -27,7 +27,7 @@ export function insertAccountEntry(database, entry) {
       entry.amountCents,
       entry.currency,
       entry.description,
-      entry.now,
+      now,
     ],
   );
 }

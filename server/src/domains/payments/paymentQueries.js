@@ -1,6 +1,6 @@
 import { executeStatement, queryRow } from '../../db/query.js';
 
-export function insertPayment(database, payment) {
+export function insertPayment(database, { now, ...payment }) {
   return executeStatement(
     database,
     `INSERT INTO payments (booking_id, payer_id, unit_id, amount_cents, currency, description, created_at)
@@ -12,7 +12,7 @@ export function insertPayment(database, payment) {
       payment.amountCents,
       payment.currency,
       payment.description,
-      payment.now,
+      now,
     ],
   );
 }

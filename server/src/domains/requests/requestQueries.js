@@ -106,7 +106,7 @@ export function summarizeQueue(database) {
 }
 
 /** Inserts the request and its first history entry. Returns false when a request with `request.id` exists. */
-export async function insertRequest(database, request) {
+export async function insertRequest(database, { now, ...request }) {
   const insertedCount = await executeStatement(
     database,
     `WITH inserted_request AS (
@@ -128,7 +128,7 @@ export async function insertRequest(database, request) {
       request.photoIds,
       request.entryAllowed,
       request.priority,
-      request.now,
+      now,
     ],
   );
   return insertedCount === 1;

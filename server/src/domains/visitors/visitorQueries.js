@@ -93,7 +93,7 @@ export function countDeskVisitors(database, { now, day, search }) {
 }
 
 /** Returns `{ id }`, or null when another pass has reserved `visitor.passCode`. */
-export function insertVisitor(database, visitor) {
+export function insertVisitor(database, { now, ...visitor }) {
   return queryRow(
     database,
     `INSERT INTO visitors (host_id, unit_id, name, type, note, window_start, window_end, pass_code, created_at)
@@ -109,7 +109,7 @@ export function insertVisitor(database, visitor) {
       visitor.windowStart,
       visitor.windowEnd,
       visitor.passCode,
-      visitor.now,
+      now,
     ],
   );
 }

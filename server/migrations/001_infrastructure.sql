@@ -4,8 +4,9 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 -- Declared IMMUTABLE, with the dictionary named, so that generated columns and indexes can use it.
 -- PL/pgSQL caches its plan, whereas a SQL function that cannot be inlined is planned again by every statement.
 -- The schema is named because pg_restore runs with an empty search_path.
+-- The high COST keeps the planner from choosing a generic plan that calls it for every row.
 CREATE FUNCTION normalize_search_text(input text) RETURNS text
-LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT AS $$
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE STRICT COST 1000 AS $$
 BEGIN
   RETURN lower(public.unaccent('public.unaccent', input));
 END;

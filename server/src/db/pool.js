@@ -11,6 +11,9 @@ const STATEMENT_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 12_000;
 // Releases the row locks of a process whose host vanished without closing its connections.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+// The default page cost describes a spinning disk, and makes the planner scan small tables once for each row.
+// JIT compilation takes longer than any of the server's statements.
+const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off';
 const IDLE_POLL_INTERVAL_MS = 20;
 
 export function createPool(databaseUrl, logger) {
@@ -19,6 +22,7 @@ export function createPool(databaseUrl, logger) {
     min: MIN_CONNECTION_COUNT,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: PLANNER_OPTIONS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,

@@ -20,14 +20,14 @@ export const OVERLAPS_PERIOD = `(${buildEndsAfterCondition('$2')} AND bookings.s
 
 export const SELECT_BOOKINGS = `
   SELECT bookings.id, bookings.amenity_id, amenities.name AS amenity_name, amenities.scene AS amenity_scene,
-         amenities.image_id AS amenity_image_id, bookings.user_id, user_summaries.summary AS "user",
-         units.label AS unit_label, bookings.starts_at AS start, bookings.ends_at AS "end",
+         amenities.image_id AS amenity_image_id, bookings.user_id,
+         (SELECT summary FROM user_summaries WHERE id = bookings.user_id) AS "user",
+         (SELECT label FROM units WHERE id = bookings.unit_id) AS unit_label,
+         bookings.starts_at AS start, bookings.ends_at AS "end",
          bookings.fee_cents, bookings.cancel_deadline, bookings.hold_expires_at, bookings.cancel_reason,
          payments.id AS payment_id, payments.refund_status,
          CASE WHEN ${IS_EXPIRED_HOLD} THEN 'cancelled' ELSE bookings.status END AS status,
          CASE WHEN ${IS_EXPIRED_HOLD} THEN 'expired' ELSE bookings.cancel_cause END AS cancel_cause
   FROM bookings
   JOIN amenities ON amenities.id = bookings.amenity_id
-  JOIN user_summaries ON user_summaries.id = bookings.user_id
-  LEFT JOIN units ON units.id = bookings.unit_id
   LEFT JOIN payments ON payments.booking_id = bookings.id`;

@@ -18,19 +18,19 @@ const SELECT_PACKAGES = `
          ) AS recipients
   FROM packages`;
 
-// $1 is the search text.
+// $1 is the search text, and $2 holds the ids of the units that match it.
 const MATCHES_SEARCH = `(
   $1 = ''
   OR packages.search_text LIKE build_search_pattern($1)
-  OR packages.unit_id = ANY (${buildMatchingUnitIds('$1')})
+  OR packages.unit_id = ANY ($2)
   OR packages.id = ANY (
     ARRAY(SELECT package_id FROM package_recipients WHERE user_id = ANY (${buildMatchingUserIds('$1')}))
   )
 )`;
 
-// $2 is the user's id.
+// $3 is the user's id.
 const SELECT_RECIPIENT_PACKAGES = `${SELECT_PACKAGES}
-  JOIN package_recipients recipient ON recipient.package_id = packages.id AND recipient.user_id = $2`;
+  JOIN package_recipients recipient ON recipient.package_id = packages.id AND recipient.user_id = $3`;
 
 const LATEST_ARRIVAL_FIRST = { createdAt: TIME_DESCENDING, id: ID_TIEBREAK };
 const LATEST_COLLECTION_FIRST = { collectedAt: TIME_DESCENDING, id: ID_TIEBREAK };
@@ -45,52 +45,61 @@ export function findPackageForUpdate(transaction, packageId) {
   ]);
 }
 
-export function listWaitingPackages(database, { search, page }) {
+/** Read ahead of the list, so that the planner knows whether few or many packages match. */
+async function listMatchingUnitIds(database, search) {
+  if (search === '') {
+    return [];
+  }
+  const { unitIds } = await queryRow(database, `SELECT ${buildMatchingUnitIds('$1')} AS unit_ids`, [search]);
+  return unitIds;
+}
+
+export async function listWaitingPackages(database, { search, page }) {
   return queryPage(
     database,
     `${SELECT_PACKAGES}
-     WHERE packages.collected_at IS NULL AND ${MATCHES_SEARCH} AND (packages.created_at, packages.id) < ($2, $3)
+     WHERE packages.collected_at IS NULL AND ${MATCHES_SEARCH} AND (packages.created_at, packages.id) < ($3, $4)
      ORDER BY packages.created_at DESC, packages.id DESC
-     LIMIT $4`,
-    [search],
+     LIMIT $5`,
+    [search, await listMatchingUnitIds(database, search)],
     { keyset: LATEST_ARRIVAL_FIRST, page },
   );
 }
 
-export function listCollectedPackages(database, { search, page }) {
+export async function listCollectedPackages(database, { search, page }) {
   return queryPage(
     database,
     `${SELECT_PACKAGES}
      WHERE packages.collected_at IS NOT NULL AND ${MATCHES_SEARCH}
-       AND (packages.collected_at, packages.id) < ($2, $3)
+       AND (packages.collected_at, packages.id) < ($3, $4)
      ORDER BY packages.collected_at DESC, packages.id DESC
-     LIMIT $4`,
-    [search],
+     LIMIT $5`,
+    [search, await listMatchingUnitIds(database, search)],
     { keyset: LATEST_COLLECTION_FIRST, page },
   );
 }
 
-export function listWaitingPackagesByRecipient(database, { userId, search, page }) {
+export async function listWaitingPackagesByRecipient(database, { userId, search, page }) {
   return queryPage(
     database,
     `${SELECT_RECIPIENT_PACKAGES}
      WHERE recipient.collected_at IS NULL AND ${MATCHES_SEARCH}
-       AND (packages.created_at, packages.id) < ($3, $4)
+       AND (packages.created_at, packages.id) < ($4, $5)
      ORDER BY packages.created_at DESC, packages.id DESC
-     LIMIT $5`,
-    [search, userId],
+     LIMIT $6`,
+    [search, await listMatchingUnitIds(database, search), userId],
     { keyset: LATEST_ARRIVAL_FIRST, page },
   );
 }
 
-export function listCollectedPackagesByRecipient(database, { userId, search, page }) {
+export async function listCollectedPackagesByRecipient(database, { userId, search, page }) {
   return queryPage(
     database,
     `${SELECT_RECIPIENT_PACKAGES}
-     WHERE ${MATCHES_SEARCH} AND (recipient.collected_at, recipient.package_id) < ($3, $4)
+     WHERE ${MATCHES_SEARCH} AND (recipient.collected_at, recipient.package_id) < ($4, $5)
      ORDER BY recipient.collected_at DESC, recipient.package_id DESC
-     LIMIT $5`,
-    [search, userId],
+     LIMIT $6`,
+    [search, await listMatchingUnitIds(database, search), userId],
     { keyset: LATEST_COLLECTION_FIRST, page },
   );
 }

@@ -3,13 +3,13 @@ import { executeStatement, queryRow, queryRows } from '../../db/query.js';
 
 // $1 is the reader's user id.
 const SELECT_UPDATES = `
-  SELECT updates.id, updates.author_id, authors.summary AS author, updates.title, updates.body,
+  SELECT updates.id, updates.author_id, updates.title, updates.body,
          updates.urgent, updates.is_pinned, updates.is_pinned::integer AS pin_rank, updates.image_id,
          updates.read_count, updates.created_at, updates.edited_at,
-         updates.author_id = $1 OR update_reads.user_id IS NOT NULL AS is_read
-  FROM updates
-  JOIN user_summaries authors ON authors.id = updates.author_id
-  LEFT JOIN update_reads ON update_reads.update_id = updates.id AND update_reads.user_id = $1`;
+         (SELECT summary FROM user_summaries WHERE id = updates.author_id) AS author,
+         updates.author_id = $1
+           OR EXISTS (SELECT FROM update_reads WHERE update_id = updates.id AND user_id = $1) AS is_read
+  FROM updates`;
 
 const PINNED_THEN_LATEST = { pinRank: INTEGER_DESCENDING, createdAt: TIME_DESCENDING, id: ID_TIEBREAK };
 

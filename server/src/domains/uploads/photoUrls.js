@@ -1,10 +1,10 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
 const SECONDS_PER_DAY = 86_400;
-const MAX_CACHED_URL_COUNT = 10_000;
+const MAX_CACHED_URL_COUNT = 5000;
 
 // A page of a list holds up to 260 URLs, and every reader of that page gets the same ones.
-const cachedUrls = new Map();
+const urlCachesByVariant = { full: new Map(), thumbnail: new Map() };
 
 function computeSignature(config, { uploadId, variant, expires }) {
   return createHmac('sha256', config.jwtSecret)
@@ -19,18 +19,18 @@ function signUrl({ config, clock }, uploadId, variant) {
   }
   const dayIndex = Math.floor(clock.now().getTime() / 1000 / SECONDS_PER_DAY);
   const expires = (dayIndex + 2) * SECONDS_PER_DAY;
-  const cacheKey = `${uploadId}/${variant}`;
-  const cachedUrl = cachedUrls.get(cacheKey);
+  const urlCache = urlCachesByVariant[variant];
+  const cachedUrl = urlCache.get(uploadId);
   if (cachedUrl?.expires === expires && cachedUrl.config === config) {
     return cachedUrl.url;
   }
 
   const signature = computeSignature(config, { uploadId, variant, expires });
   const url = `/uploads/${uploadId}/${variant}?expires=${expires}&signature=${signature}`;
-  if (cachedUrls.size >= MAX_CACHED_URL_COUNT) {
-    cachedUrls.clear();
+  if (urlCache.size >= MAX_CACHED_URL_COUNT) {
+    urlCache.clear();
   }
-  cachedUrls.set(cacheKey, { url, expires, config });
+  urlCache.set(uploadId, { url, expires, config });
   return url;
 }
 

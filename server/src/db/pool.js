@@ -12,8 +12,8 @@ const QUERY_TIMEOUT_MS = 12_000;
 // Releases the row locks of a process whose host vanished without closing its connections.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 // The default page cost describes a spinning disk, and makes the planner scan small tables once for each row.
-// JIT compilation takes longer than any of the server's statements.
-const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off';
+// JIT compilation and starting parallel workers each take longer than the statements that they would speed up.
+const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off -c max_parallel_workers_per_gather=0';
 const IDLE_POLL_INTERVAL_MS = 20;
 
 export function createPool(databaseUrl, logger) {

@@ -1,5 +1,9 @@
 import { EventEmitter, once } from 'node:events';
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { createNotifyQueue } from './notifyQueue.js';
+
+// The adapter's default is one byte more than PostgreSQL accepts.
+const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
 
 /**
  * The adapter that carries socket events between server processes over LISTEN and NOTIFY.
@@ -8,6 +12,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
  */
 export function createClusterAdapter({ pool, logger, onReconnect }) {
   const events = new EventEmitter();
+  const sendNotify = createNotifyQueue(pool);
   let listeningClient = null;
 
   async function connectListener() {
@@ -24,7 +29,7 @@ export function createClusterAdapter({ pool, logger, onReconnect }) {
 
   async function runAdapterQuery(text, values) {
     try {
-      return await pool.query(text, values);
+      return await (text.includes('pg_notify') ? sendNotify(...values) : pool.query(text, values));
     } catch (error) {
       // Logged here, because the adapter's `errorHandler` misses payloads over the NOTIFY size limit.
       logger.warn({ err: error }, 'socket adapter query failed');
@@ -41,7 +46,10 @@ export function createClusterAdapter({ pool, logger, onReconnect }) {
 
   events.once('listening', () => events.on('listening', handleReconnection));
   return {
-    adapter: createAdapter({ connect: connectListener, query: runAdapterQuery }),
+    adapter: createAdapter(
+      { connect: connectListener, query: runAdapterQuery },
+      { payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES },
+    ),
     adapterConnection: once(events, 'listening'),
   };
 }

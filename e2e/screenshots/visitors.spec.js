@@ -96,7 +96,10 @@ test('early pass at the desk', async ({ openApp }) => {
 test('later-day pass at the desk', async ({ openApp, backend }) => {
   const page = await openApp('luis');
   const { items } = await backend.requestAs('maya', 'GET /visitors');
-  await openScreen(page, 'VisitorPass', { id: items.at(-1).id });
+  await openScreen(page, 'VisitorDesk');
+  await fillField(page, 'Code, name or unit', items.at(-1).passCode);
+  await captureScreen(page, 'visitors/desk-later-day', { readyText: 'Not today' });
+  await getText(page, 'Not today').click();
   await captureScreen(page, 'visitors/pass-staff-later-day', { readyText: 'Pass code' });
 });
 

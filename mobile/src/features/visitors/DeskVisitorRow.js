@@ -8,6 +8,8 @@ import { useDeskState } from './useDeskState';
 import { VisitorAvatar } from './VisitorAvatar';
 import { VISITOR_STATUS_PILLS } from './visitorLabels';
 
+const LATER_DAY_PILL = { label: 'Not today', tone: 'danger' };
+
 function formatDeskTime(instant, timeZone) {
   const isToday = formatDayLabel(instant, timeZone) === 'Today';
   return isToday ? formatClockTime(instant, timeZone) : formatDayAndTimeInSentence(instant, timeZone);
@@ -25,7 +27,8 @@ function describeTiming(visitor, { isEarly, timeZone }) {
 export function DeskVisitorRow({ visitor }) {
   const navigation = useNavigation();
   const { timeZone } = useBuilding();
-  const { isEarly, hasAction } = useDeskState(visitor);
+  const { isEarly, isForLaterDay, hasAction } = useDeskState(visitor);
+  const pill = isForLaterDay ? LATER_DAY_PILL : VISITOR_STATUS_PILLS[visitor.status];
 
   return (
     <ItemRow
@@ -35,7 +38,7 @@ export function DeskVisitorRow({ visitor }) {
         visitor.unitLabel ?? visitor.hostName,
         describeTiming(visitor, { isEarly, timeZone }),
       )}
-      status={hasAction ? undefined : VISITOR_STATUS_PILLS[visitor.status]}
+      status={hasAction ? undefined : pill}
       action={
         hasAction && <DeskActionButton key={visitor.id} visitor={visitor} isEarly={isEarly} isCompact />
       }

@@ -36,6 +36,24 @@ describe('GET /visitors/desk', () => {
     expect(response.body.items).toHaveLength(expectedCount);
   });
 
+  it('finds a pass for tomorrow by its whole code', async () => {
+    const staff = await createStaff();
+    const { id, passCode } = await createVisitor(await createResident(), WINDOW_TOMORROW);
+
+    const response = await staff.client.get('/visitors/desk', { search: passCode });
+
+    expect(response.body.items).toMatchObject([{ id }]);
+  });
+
+  it('does not find a pass for tomorrow by a part of its code', async () => {
+    const staff = await createStaff();
+    const { passCode } = await createVisitor(await createResident(), WINDOW_TOMORROW);
+
+    const response = await staff.client.get('/visitors/desk', { search: passCode.slice(0, 5) });
+
+    expect(response.body.items).toEqual([]);
+  });
+
   it('finds a code typed with a space', async () => {
     const resident = await createResident();
     const staff = await createStaff();

@@ -24,7 +24,13 @@ export async function listDeskVisitors(context, user, { search, status, ...page 
     visitorQueries.listDeskVisitors(context.pool, { now, day, search, status, page }),
     countDeskVisitors(context, user, search),
   ]);
-  return { ...visitorPage, counts };
+  if (visitorPage.items.length > 0 || !search || status !== 'all') {
+    return { ...visitorPage, counts };
+  }
+  // A whole code also finds a pass for a later day, so that the desk can tell the visitor when it starts.
+  const passCode = search.replaceAll(' ', '');
+  const laterVisitor = await visitorQueries.findExpectedVisitorByCode(context.pool, { passCode, now });
+  return { ...visitorPage, items: laterVisitor ? [laterVisitor] : [], counts };
 }
 
 /** A walk-in has no host and no pass to open, so the residents of its unit get the text alone. */

@@ -34,6 +34,14 @@ export function findVisitorById(database, { visitorId, now }) {
   return queryRow(database, `${SELECT_VISITORS} WHERE visitors.id = $2`, [now, visitorId]);
 }
 
+export function findExpectedVisitorByCode(database, { passCode, now }) {
+  return queryRow(
+    database,
+    `${SELECT_VISITORS} WHERE visitors.pass_code = $2 AND visitors.is_code_reserved AND ${IS_EXPECTED}`,
+    [now, passCode],
+  );
+}
+
 export function findVisitorForUpdate(transaction, { visitorId, now }) {
   return queryRow(transaction, `${SELECT_VISITORS} WHERE visitors.id = $2 FOR UPDATE OF visitors`, [
     now,

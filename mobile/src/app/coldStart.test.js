@@ -6,7 +6,7 @@ import { buildUpdate } from '../../test/updateFixtures';
 
 const UPDATE = buildUpdate();
 
-describe('a cold start while no request is answered', () => {
+describe('a cold start while every request stays pending', () => {
   beforeEach(async () => {
     const routes = { 'GET /home': { updates: [UPDATE] }, 'GET /keycard': buildCredential() };
     const app = await renderIdleApp({ routes });

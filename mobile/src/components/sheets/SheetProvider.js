@@ -21,7 +21,7 @@ export function SheetProvider({ children }) {
   const [prompt, setPrompt] = useState(null);
   const [isVisible, setIsVisible] = useState(false);
   const resultRef = useRef(null);
-  const lastAnswerRef = useRef(Promise.resolve());
+  const lastPromptRef = useRef(Promise.resolve());
 
   const sheets = useMemo(() => {
     function showPrompt(Component, props) {
@@ -32,10 +32,10 @@ export function SheetProvider({ children }) {
       });
     }
 
-    // Prompts are queued: replacing one would leave it unresolved, and on iOS pass its answer to the next.
+    // Prompts are queued: replacing one would leave it unresolved, and on iOS pass its result to the next.
     function enqueuePrompt(Component, props) {
-      lastAnswerRef.current = lastAnswerRef.current.then(() => showPrompt(Component, props));
-      return lastAnswerRef.current;
+      lastPromptRef.current = lastPromptRef.current.then(() => showPrompt(Component, props));
+      return lastPromptRef.current;
     }
 
     return {

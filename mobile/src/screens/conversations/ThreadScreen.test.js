@@ -148,6 +148,8 @@ describe('receiving', () => {
 describe('rendering', () => {
   it('re-renders no earlier bubble for a new message', async () => {
     const backend = await renderThread();
+    // The list mounts its rows from the bottom up, so the bubble can appear after its timestamp.
+    await screen.findByText('Text 1');
     AppText.mockClear();
 
     await backend.emitEvent('message:new', buildMessage(2));

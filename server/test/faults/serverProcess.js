@@ -9,7 +9,12 @@ const ENTRY_PATH = path.resolve(import.meta.dirname, '../../src/main.js');
 export async function spawnServerProcess(environment) {
   const child = spawn(process.execPath, [ENTRY_PATH], {
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...environment },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  // Collected, because graphile-worker prints a stack trace when a test cuts its connection.
+  let errorOutput = '';
+  child.stderr.on('data', (chunk) => {
+    errorOutput += chunk;
   });
   const exitCode = once(child, 'close').then(([code]) => code);
   const logLines = createInterface({ input: child.stdout });
@@ -24,7 +29,7 @@ export async function spawnServerProcess(environment) {
         }
       });
       exitCode.then((code) =>
-        reject(new Error(`The server exited with code ${code} before logging "${message}"`)),
+        reject(new Error(`The server exited with code ${code} before logging "${message}"\n${errorOutput}`)),
       );
     });
   }

@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { buildIntegerField, buildTextField } from './fields.js';
 
 const DEFAULT_PAGE_SIZE = 20;
-export const MAX_PAGE_SIZE = 100;
+const MAX_PAGE_SIZE = 100;
 const MAX_CURSOR_LENGTH = 4000;
 
 /** The query of every list. Add a list's own filters with `.shape({ ... })`. */

@@ -16,11 +16,11 @@ function quoteDatabaseName(databaseUrl) {
   return escapeIdentifier(new URL(databaseUrl).pathname.slice(1));
 }
 
-export async function runMaintenanceStatement(text, values) {
+async function runMaintenanceStatement(text) {
   const client = new Client(buildDatabaseUrl('postgres'));
   await client.connect();
   try {
-    return await client.query(text, values);
+    await client.query(text);
   } finally {
     await client.end();
   }

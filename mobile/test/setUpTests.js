@@ -1,11 +1,14 @@
 import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { setAppState } from './fakeAppState';
 import { closeFakeBackends } from './fakeBackend';
 import { setNetworkConnected } from './fakeNetwork';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
 
 const consoleMessages = [];
 for (const methodName of ['error', 'warn']) {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { setAppState } from '../../test/fakeAppState';
 import { buildErrorResponse, buildPage } from '../../test/fakeBackend';
 import { setNetworkConnected } from '../../test/fakeNetwork';
@@ -78,6 +79,15 @@ describe('session end', () => {
 
     await screen.findByText('Welcome home');
     expect([...deviceAdapters.secureStore.values.keys(), ...(await AsyncStorage.getAllKeys())]).toEqual([]);
+  });
+
+  it('clears the cache of viewed photos', async () => {
+    const { backend } = await renderApp();
+
+    await closeSocketFromServer(backend, SUSPENDED);
+
+    await screen.findByText('Welcome home');
+    expect(Image.clearDiskCache).toHaveBeenCalled();
   });
 
   it('deletes secrets that outlived a reinstall', async () => {

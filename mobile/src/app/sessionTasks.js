@@ -1,4 +1,5 @@
 import { captureException } from '@sentry/react-native';
+import { Image } from 'expo-image';
 import { sendQueuedMessage } from '../features/conversations/messageSender';
 import { startMessageSync } from '../features/conversations/messageSync';
 import { startEventSync } from '../features/events/eventSync';
@@ -34,6 +35,7 @@ export async function clearUserData(services, endReason) {
     services.tokenStore.clearTokens(),
     clearStoredUser(),
     services.snapshotCache.clearSnapshots(),
+    Image.clearDiskCache(),
     clearKeyCardCredential(services),
     clearPushRegistration(services),
     clearOutbox(services, endReason),

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { waitForIdlePool } from './db/pool.js';
 import { createHttpApp } from './http/createHttpApp.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 import { createRealtime } from './realtime/createRealtime.js';
 import { acceptSocketConnections, createSocketServer } from './realtime/socketServer.js';
@@ -15,7 +15,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 export function createServer({ config, pool, clock, logger, paymentGateway, middleware = [] }) {
   const { io, adapterConnection } = createSocketServer({ pool, logger });
   const context = { config, pool, clock, logger, paymentGateway, realtime: createRealtime(io) };
-  const httpServer = http.createServer(createHttpApp(context, middleware));
+  const httpServer = createHttpServer(createHttpApp(context, middleware));
   io.attach(httpServer);
   acceptSocketConnections(io, context);
   let jobRunner = null;

@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 
 // pg errors carry row values in `detail`, and body-parser errors carry the body, so properties are allowlisted.
-export function serializeError(error) {
+function serializeError(error) {
   return { type: error.name, code: error.code, message: error.message, stack: error.stack };
 }
 

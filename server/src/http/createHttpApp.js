@@ -1,9 +1,7 @@
 import { isUuid } from '@fanlight/contracts/fields';
 import express, { json, Router } from 'express';
 import helmet from 'helmet';
-import { pinoHttp } from 'pino-http';
 import { NotFoundError } from '../errors.js';
-import { serializeError } from '../logger.js';
 import { createWriteLimiter } from '../rateLimits.js';
 import { requireActiveUser, requireSignedInUser } from './authentication.js';
 import { createErrorHandler } from './errorHandler.js';
@@ -13,17 +11,19 @@ const MAX_JSON_BODY_SIZE = '100kb';
 const ID_PARAMETER_NAMES = ['id', 'userId'];
 const READ_METHODS = ['GET', 'HEAD'];
 
+/** Logs neither headers nor query strings, which hold tokens, signatures and pass codes. */
 function logRequests(logger) {
-  return pinoHttp({
-    logger,
-    wrapSerializers: false,
-    serializers: {
-      // Headers and query strings hold tokens, signatures and pass codes.
-      req: (request) => ({ method: request.method, path: request.path }),
-      res: (response) => ({ status: response.statusCode }),
-      err: serializeError,
-    },
-  });
+  return (request, response, next) => {
+    const startTime = performance.now();
+    response.on('close', () => {
+      const durationMs = Math.round(performance.now() - startTime);
+      logger.info(
+        { method: request.method, path: request.path, status: response.statusCode, durationMs },
+        response.writableEnded ? 'request completed' : 'request aborted',
+      );
+    });
+    next();
+  };
 }
 
 function disableCaching(_request, response, next) {

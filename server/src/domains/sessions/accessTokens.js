@@ -7,8 +7,13 @@ import { UnauthenticatedError } from '../../errors.js';
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 const ALGORITHM = 'HS256';
 
-function getSigningKey(config) {
-  return createSecretKey(config.jwtSecret, 'utf8');
+const keysBySecret = new Map();
+
+function getSigningKey({ jwtSecret }) {
+  if (!keysBySecret.has(jwtSecret)) {
+    keysBySecret.set(jwtSecret, createSecretKey(jwtSecret, 'utf8'));
+  }
+  return keysBySecret.get(jwtSecret);
 }
 
 export function signAccessToken({ config, clock }, { userId, sessionId }) {

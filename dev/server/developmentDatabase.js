@@ -32,7 +32,7 @@ async function createDatabaseIfMissing(databaseUrl) {
 }
 
 /** Omits the password. A URL that cannot be parsed is not printed, because its password cannot be located. */
-function formatAddress(databaseUrl) {
+function describeConnection(databaseUrl) {
   if (!URL.canParse(databaseUrl)) {
     return 'DATABASE_URL (percent-encode any / # or ? in its password)';
   }
@@ -45,7 +45,7 @@ export async function ensureDatabaseExists(databaseUrl) {
     await createDatabaseIfMissing(databaseUrl);
   } catch (error) {
     throw new SetupError(
-      `Cannot open PostgreSQL at ${formatAddress(databaseUrl)}: ${error.message || error.code}\n` +
+      `Cannot open PostgreSQL at ${describeConnection(databaseUrl)}: ${error.message || error.code}\n` +
         'Start PostgreSQL, or set DATABASE_URL to a role that can create databases:\n' +
         '  DATABASE_URL=postgres://USER:PASSWORD@localhost:5432/fanlight_dev npm run dev',
     );

@@ -18,7 +18,7 @@ import {
   createPaidAmenity,
   FEE_CENTS,
   getFutureSlotStart,
-  sendMessage,
+  submitMessage,
   startBlockedRefund,
   startTraffic,
 } from './writeFixtures.js';
@@ -55,7 +55,7 @@ const WRITES = [
     async prepareWrite() {
       const { sender, conversation } = await createDirectConversation();
       const input = buildMessageInput(conversation);
-      return async (server) => sendMessage(await server.connectSocket(sender), input);
+      return async (server) => submitMessage(await server.connectSocket(sender), input);
     },
   },
   {

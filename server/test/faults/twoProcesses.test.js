@@ -6,7 +6,7 @@ import { buildUpdateInput } from '../updateFixtures.js';
 import { createManager, createResident } from '../userFixtures.js';
 import { startDatabaseProxy } from './databaseProxy.js';
 import { ADAPTER_RECONNECTED, lockTable, setUpFaultTests, startServerProcess } from './faultFixtures.js';
-import { sendMessage } from './writeFixtures.js';
+import { submitMessage } from './writeFixtures.js';
 
 setUpFaultTests();
 
@@ -32,7 +32,7 @@ describe('two server processes', () => {
     const { sender, recipient, conversation } = await createDirectConversation();
     const delivery = waitForEvent(await secondServer.connectSocket(recipient), 'message:new');
 
-    const message = await sendMessage(
+    const message = await submitMessage(
       await firstServer.connectSocket(sender),
       buildMessageInput(conversation),
     );
@@ -83,10 +83,10 @@ describe('after the adapter of one process reconnects', () => {
     const [firstServer, secondServer] = await startTwoServers({ databaseUrl: proxy.databaseUrl });
     const { sender, recipient, conversation } = await createDirectConversation();
     const recipientSocket = await secondServer.connectSocket(recipient);
-    await sendMessage(recipientSocket, buildMessageInput(conversation, { text: 'Before' }));
+    await submitMessage(recipientSocket, buildMessageInput(conversation, { text: 'Before' }));
     const disconnection = waitForEvent(recipientSocket, 'disconnect');
     proxy.refuseConnections();
-    await sendMessage(
+    await submitMessage(
       await firstServer.connectSocket(sender),
       buildMessageInput(conversation, { text: 'Missed' }),
     );

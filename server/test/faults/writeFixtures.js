@@ -22,7 +22,7 @@ export function createPaidAmenity() {
 }
 
 /** Resolves to the stored message, or rejects unless the server acknowledges it. */
-export async function sendMessage(socket, input) {
+export async function submitMessage(socket, input) {
   // Socket.IO would buffer the event until a reconnection.
   if (!socket.connected) {
     throw new Error('socket is disconnected');
@@ -53,7 +53,7 @@ export async function startTraffic(server) {
   const socket = await server.connectSocket(sender);
   const resident = { client: server.createClient(sender) };
   const writers = [
-    () => sendMessage(socket, buildMessageInput(conversation)),
+    () => submitMessage(socket, buildMessageInput(conversation)),
     () => createRequest(resident),
     async () => createPaidBooking(resident, await createPaidAmenity(), getFutureSlotStart()),
   ];

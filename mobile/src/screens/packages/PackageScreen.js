@@ -17,8 +17,6 @@ import { useBuilding } from '../../hooks/useAppContext';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { spacing } from '../../styles/tokens';
 
-const HERO_HEIGHT = 206;
-
 function renderFooter(parcel, { isStaff, deskPhone }) {
   if (isStaff) {
     return parcel.status === 'waiting' && <CollectionButton parcel={parcel} />;
@@ -37,7 +35,6 @@ export function PackageScreen({ route }) {
         <HeroScreen
           title={formatPackageTitle(parcel)}
           hero={<MailRoomArtwork />}
-          heroHeight={HERO_HEIGHT}
           footer={renderFooter(parcel, { isStaff, deskPhone })}
           onRefresh={query.refetch}
         >

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useActionMenu } from '../../components/sheets/useActionMenu';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useBlockItem } from '../blocks/useBlockItem';
 import { useModerationItem } from '../moderation/useModerationItem';
 import { useCurrentUser } from '../session/sessionSlice';
@@ -16,11 +17,12 @@ const DELETE_CONFIRMATION = {
 
 function useSellerItems(listing) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [deleteListing] = useDeleteListingMutation();
   const [confirmDeletion] = useAction(
     async () => {
       await deleteListing(listing.id).unwrap();
-      navigation.goBack();
+      closeScreen();
     },
     { confirmation: DELETE_CONFIRMATION, successMessage: 'Listing deleted' },
   );

@@ -14,7 +14,7 @@ const EMPTY_TEXTS_BY_FILTER_NAME = {
   in_progress: { title: 'Nothing in progress', hint: 'Requests move here when work starts.' },
   on_hold: { title: 'Nothing on hold', hint: 'Paused work is listed here.' },
   completed: { title: 'Nothing completed yet', hint: 'Finished work is listed here.' },
-  cancelled: { title: 'Nothing cancelled', hint: 'Requests that residents cancel are listed here.' },
+  cancelled: { title: 'Nothing cancelled', hint: 'Cancelled requests are listed here.' },
 };
 
 function buildFilterOptions(counts) {

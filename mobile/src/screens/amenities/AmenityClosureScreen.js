@@ -11,6 +11,7 @@ import { announceSuccess } from '../../components/toasts';
 import { useCloseAmenityMutation, useListAffectedBookingsQuery } from '../../features/amenities/amenityApi';
 import { AffectedBookings } from '../../features/bookings/AffectedBookings';
 import { useBuilding } from '../../hooks/useAppContext';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { formatCount } from '../../utils/textFormat';
 
@@ -25,7 +26,8 @@ function buildDefaultValues(amenity, timeZone) {
   return { ...getOpeningPeriod(amenity, tomorrow, timeZone), reason: '' };
 }
 
-export function AmenityClosureScreen({ navigation, route }) {
+export function AmenityClosureScreen({ route }) {
+  const closeScreen = useCloseScreen();
   const { amenity } = route.params;
   const { timeZone } = useBuilding();
   const [defaultValues] = useState(() => buildDefaultValues(amenity, timeZone));
@@ -36,7 +38,7 @@ export function AmenityClosureScreen({ navigation, route }) {
     onSave: saveClosure,
     onSaved() {
       announceSuccess('Closed for that period');
-      navigation.goBack();
+      closeScreen();
     },
   });
   const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });

@@ -9,6 +9,7 @@ import { BookingRuleFields } from '../../features/amenities/BookingRuleFields';
 import { PhotoField } from '../../features/photos/PhotoField';
 import { buildFormPhotos, usePhotoUploader } from '../../features/photos/uploadPhotos';
 import { SceneField } from '../../features/scenes/SceneField';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const formSchema = amenitySchema.shape({
@@ -39,7 +40,8 @@ function buildEditValues(amenity) {
 }
 
 /** Edits `params.amenity`, or adds a new amenity. */
-export function AmenityFormScreen({ navigation, route }) {
+export function AmenityFormScreen({ route }) {
+  const closeScreen = useCloseScreen();
   const amenity = route.params?.amenity;
   const uploadPhotos = usePhotoUploader();
   const [createAmenity] = useCreateAmenityMutation();
@@ -54,7 +56,7 @@ export function AmenityFormScreen({ navigation, route }) {
     },
     onSaved() {
       announceSuccess(amenity ? 'Amenity updated' : 'Amenity added');
-      navigation.goBack();
+      closeScreen();
     },
   });
 

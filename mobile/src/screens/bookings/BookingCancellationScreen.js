@@ -5,12 +5,14 @@ import { announceSuccess } from '../../components/toasts';
 import { useCancelAmenityBookingMutation } from '../../features/bookings/bookingApi';
 import { BookingTile } from '../../features/bookings/BookingTile';
 import { CancellationEffects } from '../../features/bookings/CancellationEffects';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const REASON_SUGGESTIONS = ['Urgent repair', 'Bad weather', 'As you asked'];
 
 /** A manager cancels someone else's `params.booking`. */
-export function BookingCancellationScreen({ navigation, route }) {
+export function BookingCancellationScreen({ route }) {
+  const closeScreen = useCloseScreen();
   const { booking } = route.params;
   const [cancelAmenityBooking] = useCancelAmenityBookingMutation();
   const form = useSaveForm({
@@ -19,7 +21,7 @@ export function BookingCancellationScreen({ navigation, route }) {
     onSave: ({ reason }) => cancelAmenityBooking({ id: booking.id, reason }).unwrap(),
     onSaved() {
       announceSuccess('Booking cancelled');
-      navigation.goBack();
+      closeScreen();
     },
   });
 

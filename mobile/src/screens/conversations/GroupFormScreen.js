@@ -12,6 +12,7 @@ import {
 import { ConversationBanner } from '../../features/conversations/ConversationBanner';
 import { NeighborRow } from '../../features/conversations/NeighborRow';
 import { useCurrentUser } from '../../features/session/sessionSlice';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { formatCount } from '../../utils/textFormat';
 
@@ -19,6 +20,7 @@ const NAME_SUGGESTIONS = ['Our floor', 'Dog walkers', 'Book club', 'Parents'];
 
 /** Renames `params.group`, or creates a group with `params.people`. */
 export function GroupFormScreen({ navigation, route }) {
+  const closeScreen = useCloseScreen();
   const { group, people } = route.params;
   const user = useCurrentUser();
   const members = group ? group.members : [user, ...people];
@@ -27,7 +29,7 @@ export function GroupFormScreen({ navigation, route }) {
 
   function showRenamedGroup() {
     announceSuccess('Group renamed');
-    navigation.goBack();
+    closeScreen();
   }
 
   function showNewGroup(conversation) {

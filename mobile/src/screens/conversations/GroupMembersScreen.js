@@ -8,6 +8,7 @@ import { NeighborPicker } from '../../features/conversations/NeighborPicker';
 import { NeighborRow } from '../../features/conversations/NeighborRow';
 import { SelectedPeople } from '../../features/conversations/SelectedPeople';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 
 function includesPerson(people, person) {
   return people.some(({ id }) => id === person.id);
@@ -30,13 +31,14 @@ function CandidateRow({ person, isMember, isSelected, onToggle }) {
 
 /** Chooses people to add to `params.group`, or the members of a new group. */
 export function GroupMembersScreen({ navigation, route }) {
+  const closeScreen = useCloseScreen();
   const group = route.params?.group;
   const [people, setPeople] = useState([]);
   const [addGroupMembers] = useAddGroupMembersMutation();
   const [addPeople, isAdding] = useAction(
     async () => {
       await addGroupMembers({ id: group.id, memberIds: people.map(({ id }) => id) }).unwrap();
-      navigation.goBack();
+      closeScreen();
     },
     { successMessage: 'Added to the group' },
   );

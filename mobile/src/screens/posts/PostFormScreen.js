@@ -8,9 +8,11 @@ import { usePhotoUploader } from '../../features/photos/uploadPhotos';
 import { useCreatePostMutation } from '../../features/posts/postApi';
 import { PostEditor } from '../../features/posts/PostEditor';
 import { PostTemplates } from '../../features/posts/PostTemplates';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
-export function PostFormScreen({ navigation }) {
+export function PostFormScreen() {
+  const closeScreen = useCloseScreen();
   const uploadPhotos = usePhotoUploader();
   const [createPost] = useCreatePostMutation();
   const form = useSaveForm({
@@ -19,7 +21,7 @@ export function PostFormScreen({ navigation }) {
     onSave: async ({ text, photos }) => createPost({ text, imageIds: await uploadPhotos(photos) }).unwrap(),
     onSaved() {
       announceSuccess('Shared with your neighbors');
-      navigation.goBack();
+      closeScreen();
     },
   });
   useDiscardConfirmation(form);

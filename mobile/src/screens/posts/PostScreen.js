@@ -10,9 +10,11 @@ import { patchCommentCount, postApi, useCreatePostCommentMutation } from '../../
 import { PostCommentList } from '../../features/posts/PostCommentList';
 import { PostPanel } from '../../features/posts/PostPanel';
 import { useCachedList, useCachedQuery } from '../../hooks/useCachedQuery';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { joinDetails } from '../../utils/textFormat';
 
-export function PostScreen({ navigation, route }) {
+export function PostScreen({ route }) {
+  const closeScreen = useCloseScreen();
   const postId = route.params.id;
   const dispatch = useDispatch();
   const postQuery = useCachedQuery(postApi.endpoints.getPost, postId);
@@ -41,7 +43,7 @@ export function PostScreen({ navigation, route }) {
             onRefresh={() => Promise.all([postQuery.refetch(), commentList.refetch()])}
             {...scrollProps}
           >
-            <PostPanel post={post} onDeleted={navigation.goBack} />
+            <PostPanel post={post} onDeleted={closeScreen} />
             <SectionHeading title={joinDetails('Comments', post.commentCount)} />
             <PostCommentList list={commentList} />
           </ScrollContent>

@@ -13,6 +13,7 @@ import { VendorArtwork } from '../../features/vendors/VendorArtwork';
 import { VendorContactButton, VendorContactRow } from '../../features/vendors/VendorContact';
 import { useAction } from '../../hooks/useAction';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 
 const HERO_HEIGHT = 200;
 
@@ -38,6 +39,7 @@ function RemoveVendorButton({ vendor, onRemoved }) {
 }
 
 export function VendorScreen({ navigation, route }) {
+  const closeScreen = useCloseScreen();
   const canEdit = isManager(useCurrentUser());
   const query = useCachedQuery(vendorApi.endpoints.getVendor, route.params.id);
   const editAction = {
@@ -72,7 +74,7 @@ export function VendorScreen({ navigation, route }) {
             </>
           )}
           {vendor.contactUrl && <VendorContactRow contactUrl={vendor.contactUrl} />}
-          {canEdit && <RemoveVendorButton vendor={vendor} onRemoved={navigation.goBack} />}
+          {canEdit && <RemoveVendorButton vendor={vendor} onRemoved={closeScreen} />}
         </HeroScreen>
       )}
     </QueryScreen>

@@ -13,7 +13,7 @@ function renderNextFrame() {
 }
 
 /** Resolves once every response has been rendered and has started no further request. */
-async function waitUntilIdle() {
+export async function waitUntilIdle() {
   do {
     await waitFor(() => expect(listPendingRequests()).toHaveLength(0));
     await renderNextFrame();

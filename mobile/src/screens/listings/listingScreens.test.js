@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse, buildPage } from '../../../test/fakeBackend';
+import { waitUntilIdle } from '../../../test/idleApp';
 import { buildListing } from '../../../test/listingFixtures';
 import { fillField, openScreen, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
 import { RESIDENT } from '../../../test/userFixtures';
@@ -75,6 +76,7 @@ describe('ListingScreen', () => {
   it('shows a sale that happened while another screen covered it', async () => {
     const { backend } = await renderListing(LISTING);
     await screen.findByText('Message seller');
+    await waitUntilIdle();
     openScreen('PostForm');
     backend.setRoute('GET /listings/listing-1', buildListing({ status: 'sold' }));
 

@@ -1,3 +1,4 @@
+import { cp, rm } from 'node:fs/promises';
 import { createDemoClient } from '@fanlight/dev/seed/demoClient.js';
 import { DEMO_PASSWORD, getDemoEmail } from '@fanlight/dev/seed/demoPeople.js';
 import { createStandInPaymentGateway } from '@fanlight/dev/server/standInPaymentGateway.js';
@@ -12,7 +13,7 @@ import {
 import { test as baseTest, expect } from '@playwright/test';
 import { static as serveStatic } from 'express';
 import { signIn } from './actions.js';
-import { buildServerConfig, PREVIEW_DIRECTORY } from './environment.js';
+import { buildServerConfig, PREVIEW_DIRECTORY, UPLOAD_DIRECTORY } from './environment.js';
 import { createTestClock } from './testClock.js';
 
 export { expect };
@@ -24,15 +25,18 @@ export const test = baseTest.extend({
   hasDemoData: [true, { option: true }],
 
   /** A real server on the test's own database: `{ url, context, clock, requestAs, uploadIllustration }`. */
-  async backend({ hasDemoData }, provideFixture) {
+  async backend({ hasDemoData }, provideFixture, testInfo) {
     const databaseUrl = await (hasDemoData
       ? createTestDatabase(process.env.DEMO_TEMPLATE_URL)
       : createMigratedDatabase());
+    // A copy, because deleting an account deletes its photo files.
+    const uploadDirectory = testInfo.outputPath('uploads');
+    await cp(UPLOAD_DIRECTORY, uploadDirectory, { recursive: true });
     const logger = createLogger('error');
     const pool = createPool(databaseUrl, logger);
     const clock = createTestClock();
     const server = createServer({
-      config: buildServerConfig(databaseUrl),
+      config: buildServerConfig(databaseUrl, uploadDirectory),
       pool,
       clock,
       logger,
@@ -47,6 +51,7 @@ export const test = baseTest.extend({
     await server.close();
     await pool.end();
     await dropTestDatabase(databaseUrl);
+    await rm(uploadDirectory, { recursive: true });
   },
 
   /** `openApp(personKey?, { previewFlags? })` opens the app as a new phone, signed in if a person is named. */

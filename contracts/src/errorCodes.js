@@ -4,6 +4,7 @@ export const ERROR_CODES = {
   unauthenticated: 'unauthenticated',
   accountPending: 'account_pending',
   accountSuspended: 'account_suspended',
+  accountDeleted: 'account_deleted',
   forbidden: 'forbidden',
   notFound: 'not_found',
   tooLarge: 'too_large',

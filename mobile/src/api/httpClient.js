@@ -4,6 +4,11 @@ import { normalizeError } from './apiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+const SESSION_END_REASONS_BY_CODE = {
+  [ERROR_CODES.accountDeleted]: 'deleted',
+  [ERROR_CODES.accountSuspended]: 'suspended',
+};
+
 /** The app's one HTTP client. It adds the access token, and refreshes an expired one below every feature. */
 export function createHttpClient({ apiUrl, tokenStore, onSessionRefused, onReachabilityChange }) {
   const axiosClient = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
@@ -22,8 +27,8 @@ export function createHttpClient({ apiUrl, tokenStore, onSessionRefused, onReach
       if (!signal.aborted) {
         onReachabilityChange(apiError.status !== null && apiError.status <= 500);
       }
-      if (bearerToken && apiError.code === ERROR_CODES.accountSuspended) {
-        onSessionRefused('suspended');
+      if (bearerToken && apiError.code in SESSION_END_REASONS_BY_CODE) {
+        onSessionRefused(SESSION_END_REASONS_BY_CODE[apiError.code]);
       }
       throw apiError;
     }
@@ -36,8 +41,8 @@ export function createHttpClient({ apiUrl, tokenStore, onSessionRefused, onReach
         await sendOnce({ method: 'POST', url: '/auth/refresh', data: { refreshToken } }),
       );
     } catch (error) {
-      if (error.code === ERROR_CODES.accountSuspended) {
-        onSessionRefused('suspended');
+      if (error.code in SESSION_END_REASONS_BY_CODE) {
+        onSessionRefused(SESSION_END_REASONS_BY_CODE[error.code]);
       } else if (error.code === ERROR_CODES.unauthenticated) {
         onSessionRefused('expired');
       }

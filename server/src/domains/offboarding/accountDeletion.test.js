@@ -55,6 +55,17 @@ describe('POST /auth/delete-account', () => {
     expect((await postDeletion({ client: createApiClient() })).status).toBe(401);
   });
 
+  it('returns account_deleted to the remaining tokens of the user', async () => {
+    const resident = await createResident();
+
+    await getSuccessBody(postDeletion(resident));
+
+    expect(await resident.client.get('/me')).toMatchObject({
+      status: 401,
+      body: { error: { code: 'account_deleted' } },
+    });
+  });
+
   it('returns 409 for the last manager', async () => {
     expect((await postDeletion(await createManager())).body.error.code).toBe('last_manager');
   });

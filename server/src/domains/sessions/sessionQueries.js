@@ -17,7 +17,7 @@ export function findUserForShare(transaction, userId) {
 export function findSessionUser(database, { userId, sessionId, now }) {
   return queryRow(
     database,
-    `SELECT users.id, users.name, users.role, users.status, users.unit_id,
+    `SELECT users.id, users.name, users.role, users.status, users.unit_id, users.deleted_at,
             sessions.id AS session_id, building.time_zone, building.currency
      FROM users
      CROSS JOIN building

@@ -37,7 +37,10 @@ export async function authenticateSession({ pool, clock }, { userId, sessionId }
   if (!user) {
     throw new UnauthenticatedError();
   }
-  // Suspension also revokes the session. It is checked first so that the user learns the reason.
+  // Deletion and suspension also revoke the session. They are checked first so that the user learns the reason.
+  if (user.deletedAt) {
+    throw new UnauthenticatedError(ERROR_CODES.accountDeleted, 'Your account has been deleted.');
+  }
   assertNotSuspended(user);
   if (!user.sessionId) {
     throw new UnauthenticatedError();

@@ -7,6 +7,7 @@ export const SOCKET_EVENTS = {
   eventRsvp: 'event:rsvp',
   pollVotes: 'poll:votes',
   notificationNew: 'notification:new',
+  recordChanged: 'record:changed',
 };
 
 export const SOCKET_ACK_TIMEOUT_MS = 10_000;

@@ -51,8 +51,8 @@ function forwardToGateway(services, notification) {
     .catch(captureException);
 }
 
-function invalidateStaleData({ store }, notification) {
-  const { cacheTags } = getNotificationTarget(notification);
+function invalidateStaleData({ store }, { targetType }) {
+  const { cacheTags } = getNotificationTarget({ targetType });
   store.dispatch(baseApi.util.invalidateTags([...cacheTags, 'Home', 'Notification']));
 }
 
@@ -74,6 +74,9 @@ export function startNotificationSync(services) {
     maintainRegistration(services),
     services.socketClient.subscribe(SOCKET_EVENTS.notificationNew, (notification) =>
       forwardToGateway(services, notification),
+    ),
+    services.socketClient.subscribe(SOCKET_EVENTS.recordChanged, (change) =>
+      invalidateStaleData(services, change),
     ),
     pushGateway.onReceive((notification) => invalidateStaleData(services, notification)),
     pushGateway.onOpen((notification) => openTappedAlert(services, notification)),

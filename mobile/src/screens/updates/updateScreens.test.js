@@ -37,6 +37,20 @@ describe('UpdatesScreen', () => {
     expect(await screen.findByText('Window cleaning')).toBeVisible();
   });
 
+  it('removes a deleted update on record:changed', async () => {
+    const { backend } = await renderApp({
+      screenName: 'Updates',
+      routes: { 'GET /updates': buildPage([buildUpdate()]) },
+    });
+    await backend.waitForSocket();
+    await screen.findByText('Window cleaning');
+    backend.setRoute('GET /updates', buildPage([]));
+
+    await backend.emitEvent('record:changed', { targetType: 'update' });
+
+    expect(await screen.findByText('No updates yet')).toBeVisible();
+  });
+
   it('links to the system settings when notifications are denied', async () => {
     const { deviceAdapters } = await renderWithoutPermission();
 

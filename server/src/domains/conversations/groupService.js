@@ -1,6 +1,8 @@
 import { GROUP_FULL_MESSAGE, MAX_GROUP_SIZE } from '@fanlight/contracts/conversations';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError } from '../../errors.js';
+import { emitRecordChange } from '../../realtime/recordChanges.js';
+import { getUserRoom } from '../../realtime/rooms.js';
 import { deleteUserTargetNotifications, notifyUsers } from '../notifications/notificationService.js';
 import * as conversationQueries from './conversationQueries.js';
 import { assertCandidatesReachable } from './conversationRules.js';
@@ -44,6 +46,11 @@ async function removeMember(transaction, { conversationId, userId }) {
   await conversationQueries.deleteGroupIfEmpty(transaction, conversationId);
 }
 
+async function emitGroupChange(context, transaction, conversationId) {
+  const memberIds = await memberQueries.listMemberIds(transaction, conversationId);
+  transaction.afterCommit(() => emitRecordChange(context, memberIds.map(getUserRoom), 'conversation'));
+}
+
 export function createGroup(context, user, input) {
   const now = context.clock.now();
   const name = input.name ?? DEFAULT_GROUP_NAME;
@@ -63,6 +70,7 @@ export function renameGroup(context, user, conversationId, { name }) {
   return runInTransaction(context.pool, async (transaction) => {
     await lockGroup(transaction, { conversationId, userId: user.id });
     await conversationQueries.updateGroupName(transaction, { conversationId, name });
+    await emitGroupChange(context, transaction, conversationId);
     return getConversation(context, user, conversationId, transaction);
   });
 }
@@ -76,15 +84,17 @@ export function addGroupMembers(context, user, conversationId, input) {
       throw new ConflictError('group_full', GROUP_FULL_MESSAGE);
     }
     await addMembers(context, transaction, { user, group, memberIds });
+    await emitGroupChange(context, transaction, conversationId);
     return getConversation(context, user, conversationId, transaction);
   });
 }
 
-export function leaveGroup({ pool }, user, conversationId) {
+export function leaveGroup(context, user, conversationId) {
   const member = { conversationId, userId: user.id };
-  return runInTransaction(pool, async (transaction) => {
+  return runInTransaction(context.pool, async (transaction) => {
     await lockGroup(transaction, member);
     await removeMember(transaction, member);
+    await emitGroupChange(context, transaction, conversationId);
   });
 }
 

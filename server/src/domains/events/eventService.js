@@ -5,6 +5,7 @@ import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
 import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
+import { emitRecordChange } from '../../realtime/recordChanges.js';
 import { BUILDING_ROOM } from '../../realtime/rooms.js';
 import { notifyBuilding, notifyUsers } from '../notifications/notificationService.js';
 import * as eventQueries from './eventQueries.js';
@@ -107,6 +108,7 @@ export function updateEvent(context, manager, eventId, changes) {
         updatedEvent.rsvpIds,
         buildNotification(updatedEvent, manager, 'Event changed'),
       );
+      transaction.afterCommit(() => emitRecordChange(context, [BUILDING_ROOM], 'event'));
     }
     return serializeEvent({ ...updatedEvent, revision: attendance.revision }, manager);
   });
@@ -127,6 +129,7 @@ export function cancelEvent(context, manager, eventId) {
       event.rsvpIds,
       buildNotification(event, manager, 'Event cancelled'),
     );
+    transaction.afterCommit(() => emitRecordChange(context, [BUILDING_ROOM], 'event'));
     return serializeEvent({ ...event, cancelledAt: now }, manager);
   });
 }

@@ -156,6 +156,16 @@ describe('POST /updates/:id/read', () => {
 });
 
 describe('PATCH /updates/:id', () => {
+  it('leaves editedAt null when no field changes', async () => {
+    const { id, title, body } = await createUpdate(manager);
+
+    const update = await getSuccessBody(
+      manager.client.patch(`/updates/${id}`, { title, body, imageId: null }),
+    );
+
+    expect(update.editedAt).toBeNull();
+  });
+
   it('keeps the fields that the body omits', async () => {
     const update = await createUpdate(manager, { urgent: true });
 

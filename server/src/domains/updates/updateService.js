@@ -3,6 +3,7 @@ import { SOCKET_EVENTS } from '@fanlight/contracts/socketEvents';
 import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { NotFoundError } from '../../errors.js';
+import { emitRecordChange } from '../../realtime/recordChanges.js';
 import { BUILDING_ROOM } from '../../realtime/rooms.js';
 import { markTargetNotificationsRead } from '../notifications/inboxService.js';
 import {
@@ -14,6 +15,8 @@ import { serializeUserSummary } from '../profiles/userSummary.js';
 import { signPhotoUrl, signThumbnailUrl } from '../uploads/photoUrls.js';
 import { attachUploads, detachUploads } from '../uploads/uploadService.js';
 import * as updateQueries from './updateQueries.js';
+
+const EDITABLE_FIELD_NAMES = ['title', 'body', 'urgent', 'imageId'];
 
 function assertUpdateExists(update) {
   if (!update) {
@@ -106,6 +109,9 @@ export async function editUpdate(context, manager, updateId, changes) {
     const update = await updateQueries.findUpdateForUpdate(transaction, updateId);
     assertUpdateExists(update);
     const editedUpdate = { ...update, ...changes };
+    if (EDITABLE_FIELD_NAMES.every((name) => editedUpdate[name] === update[name])) {
+      return;
+    }
     const becameUrgent = editedUpdate.urgent && !update.urgent;
     await attachUploads(transaction, {
       ownerId: manager.id,
@@ -125,21 +131,24 @@ export async function editUpdate(context, manager, updateId, changes) {
     } else {
       await updateTargetNotifications(transaction, updateId, editedUpdate);
     }
+    transaction.afterCommit(() => emitRecordChange(context, [BUILDING_ROOM], 'update'));
   });
   return getUpdate(context, manager, updateId);
 }
 
 export async function unpinUpdate(context, manager, updateId) {
   await updateQueries.unpinUpdate(context.pool, updateId);
+  emitRecordChange(context, [BUILDING_ROOM], 'update');
   return getUpdate(context, manager, updateId);
 }
 
-export function deleteUpdate({ pool }, updateId) {
-  return runInTransaction(pool, async (transaction) => {
+export function deleteUpdate(context, updateId) {
+  return runInTransaction(context.pool, async (transaction) => {
     const update = await updateQueries.deleteUpdate(transaction, updateId);
     assertUpdateExists(update);
     await detachUploads(transaction, [update.imageId]);
     await deleteTargetNotifications(transaction, updateId);
+    transaction.afterCommit(() => emitRecordChange(context, [BUILDING_ROOM], 'update'));
   });
 }
 

@@ -1,8 +1,8 @@
 import { useBlockPerson } from './useBlockPerson';
 
 /** A menu item that blocks `person`. */
-export function useBlockItem(person) {
-  const [blockPerson] = useBlockPerson(person);
+export function useBlockItem(person, { onBlocked } = {}) {
+  const [blockPerson] = useBlockPerson(person, { onBlocked });
   return {
     label: `Block ${person.name}`,
     icon: 'account-cancel-outline',

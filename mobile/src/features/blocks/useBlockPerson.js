@@ -2,9 +2,15 @@ import { useAction } from '../../hooks/useAction';
 import { useCreateBlockMutation, useDeleteBlockMutation } from './blockApi';
 
 /** `person` is `{ id, name }`. Returns `[blockPerson, isBlocking]`; `blockPerson` asks first. */
-export function useBlockPerson(person) {
+export function useBlockPerson(person, { onBlocked } = {}) {
   const [createBlock] = useCreateBlockMutation();
-  return useAction(() => createBlock(person.id).unwrap(), {
+
+  async function blockPerson() {
+    await createBlock(person.id).unwrap();
+    onBlocked?.();
+  }
+
+  return useAction(blockPerson, {
     confirmation: {
       title: `Block ${person.name}?`,
       message:

@@ -37,9 +37,10 @@ function useSellerItems(listing) {
 /** Returns `openMenu`. */
 export function useListingMenu(listing) {
   const user = useCurrentUser();
+  const closeScreen = useCloseScreen();
   const sellerItems = useSellerItems(listing);
   const moderationItem = useModerationItem({ ...listing, targetType: 'listing', author: listing.seller });
-  const blockItem = useBlockItem(listing.seller);
+  const blockItem = useBlockItem(listing.seller, { onBlocked: closeScreen });
   return useActionMenu(
     'Listing options',
     listing.sellerId === user.id ? sellerItems : [moderationItem, blockItem],

@@ -14,24 +14,25 @@ const DELETE_CONFIRMATION = {
   isDestructive: true,
 };
 
-function useDeleteItem(post, onDeleted) {
+function useDeleteItem(post, onUnavailable) {
   const [deletePost] = useDeletePostMutation();
   const [confirmDeletion] = useAction(
     async () => {
       await deletePost(post.id).unwrap();
-      onDeleted?.();
+      onUnavailable?.();
     },
     { confirmation: DELETE_CONFIRMATION, successMessage: 'Post deleted' },
   );
   return { label: 'Delete post', icon: 'trash-can-outline', tone: 'danger', onSelect: confirmDeletion };
 }
 
-export function PostMenu({ post, onDeleted }) {
+/** `onUnavailable` runs after the user deletes `post` or blocks its author. */
+export function PostMenu({ post, onUnavailable }) {
   const user = useCurrentUser();
-  const deleteItem = useDeleteItem(post, onDeleted);
+  const deleteItem = useDeleteItem(post, onUnavailable);
   const messageItem = useMessageItem(post.author);
   const moderationItem = useModerationItem({ ...post, targetType: 'post' });
-  const blockItem = useBlockItem(post.author);
+  const blockItem = useBlockItem(post.author, { onBlocked: onUnavailable });
 
   return (
     <MenuButton

@@ -37,14 +37,14 @@ function PostText({ text, onOpen }) {
 }
 
 /** With `onOpen` it is the feed's preview of the post. The keys reset a pending action when a cell is recycled. */
-export function PostPanel({ post, onOpen, onDeleted }) {
+export function PostPanel({ post, onOpen, onUnavailable }) {
   const { timeZone } = useBuilding();
   return (
     <Panel>
       <Byline
         person={post.author}
         detail={formatAge(post.createdAt, timeZone)}
-        action={<PostMenu key={post.id} post={post} onDeleted={onDeleted} />}
+        action={<PostMenu key={post.id} post={post} onUnavailable={onUnavailable} />}
       />
       {post.hidden && <UnderReviewNotice />}
       <PostText text={post.text} onOpen={onOpen} />

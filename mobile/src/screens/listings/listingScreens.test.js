@@ -128,6 +128,17 @@ describe('ListingScreen', () => {
     expect(await screen.findByText('Back in the marketplace')).toBeOnTheScreen();
   });
 
+  it('closes after the user blocks the seller', async () => {
+    await renderListing(LISTING, { [`PUT /blocks/${LISTING.seller.id}`]: {} });
+
+    await pressButton('Listing options');
+    await pressButton('Block Sam Okafor');
+    await pressButton('Block');
+
+    await screen.findByText('Sam Okafor is blocked');
+    expect(screen.queryByText('Velvet armchair')).toBeNull();
+  });
+
   it('closes after the seller deletes it', async () => {
     await renderListing(OWN_LISTING, { 'DELETE /listings/listing-1': {} });
 

@@ -43,7 +43,7 @@ export function PostScreen({ route }) {
             onRefresh={() => Promise.all([postQuery.refetch(), commentList.refetch()])}
             {...scrollProps}
           >
-            <PostPanel post={post} onDeleted={closeScreen} />
+            <PostPanel post={post} onUnavailable={closeScreen} />
             <SectionHeading title={joinDetails('Comments', post.commentCount)} />
             <PostCommentList list={commentList} />
           </ScrollContent>

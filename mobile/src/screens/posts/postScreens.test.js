@@ -177,6 +177,17 @@ describe('PostScreen', () => {
     });
   }
 
+  it('closes after the user blocks the author', async () => {
+    await renderPost({ [`PUT /blocks/${NEIGHBOR.id}`]: {} });
+
+    await pressButton('Options for the post by Sam Okafor');
+    await pressButton('Block Sam Okafor');
+    await pressButton('Block');
+
+    await screen.findByText('Sam Okafor is blocked');
+    expect(screen.queryByText(POST.text)).toBeNull();
+  });
+
   it('puts earlier comments above the latest ones', async () => {
     await renderPost({
       'GET /posts/post-1/comments': ({ query }) =>

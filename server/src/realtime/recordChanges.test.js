@@ -1,8 +1,9 @@
+import { addHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { createGroupConversation } from '../../test/conversationFixtures.js';
 import { createEvent } from '../../test/eventFixtures.js';
 import { connectSocket, flushSocketEvents, recordEvents } from '../../test/socketFixtures.js';
-import { getSuccessBody, setUpTestServer } from '../../test/testServer.js';
+import { getSuccessBody, NOW, setUpTestServer } from '../../test/testServer.js';
 import { createUpdate } from '../../test/updateFixtures.js';
 import { createManager, createResident } from '../../test/userFixtures.js';
 
@@ -41,6 +42,16 @@ describe('record:changed', () => {
     const changes = await collectChanges(await createResident(), () => sendRequest(manager.client, id));
 
     expect(changes).toEqual([{ targetType: 'event' }]);
+  });
+
+  it('reaches a resident when a poll is deleted', async () => {
+    const { client } = await createManager();
+    const input = { question: 'Tea or coffee?', options: ['Tea', 'Coffee'], closesAt: addHours(NOW, 1) };
+    const poll = await getSuccessBody(client.post('/polls', input));
+
+    const changes = await collectChanges(await createResident(), () => client.delete(`/polls/${poll.id}`));
+
+    expect(changes).toEqual([{ targetType: 'poll' }]);
   });
 
   it.each([

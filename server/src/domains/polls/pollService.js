@@ -3,6 +3,7 @@ import { isAfter } from 'date-fns';
 import { mapPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors.js';
+import { emitRecordChange } from '../../realtime/recordChanges.js';
 import { BUILDING_ROOM } from '../../realtime/rooms.js';
 import { deleteTargetNotifications, notifyBuilding } from '../notifications/notificationService.js';
 import * as pollQueries from './pollQueries.js';
@@ -104,9 +105,10 @@ export async function closePoll(context, manager, pollId) {
   return poll;
 }
 
-export function deletePoll({ pool }, pollId) {
-  return runInTransaction(pool, async (transaction) => {
+export function deletePoll(context, pollId) {
+  return runInTransaction(context.pool, async (transaction) => {
     assertPollExists(await pollQueries.deletePoll(transaction, pollId));
     await deleteTargetNotifications(transaction, pollId);
+    transaction.afterCommit(() => emitRecordChange(context, [BUILDING_ROOM], 'poll'));
   });
 }

@@ -18,6 +18,11 @@ export function buildErrorResponse(status, error) {
   return new ErrorResponse(status, error);
 }
 
+/** A route that never responds. */
+export function stallResponse() {
+  return new Promise(() => {});
+}
+
 export function buildPage(items, extraFields = {}) {
   return { items, nextCursor: null, ...extraFields };
 }

@@ -9,6 +9,7 @@ export function ApprovalButtons({ user, isCompact = false, onRejected }) {
   const [rejectUser] = useRejectUserMutation();
   const [runApproval, isApproving] = useAction(() => approveUser(user.id).unwrap(), {
     successMessage: `${user.name} is approved`,
+    waitsForRefetch: true,
   });
   const [runRejection, isRejecting] = useAction(
     async () => {

@@ -9,6 +9,7 @@ function CheckInButton({ visitor, isEarly, isCompact }) {
   const [checkInVisitor] = useCheckInVisitorMutation();
   const [runCheckIn, isCheckingIn] = useAction(() => checkInVisitor(visitor.id).unwrap(), {
     successMessage: `${visitor.name} is checked in`,
+    waitsForRefetch: true,
     confirmation: isEarly && {
       title: 'Check in early?',
       message: `${visitor.name} is not expected until ${formatClockTime(visitor.windowStart, timeZone)}.`,

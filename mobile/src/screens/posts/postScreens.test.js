@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildErrorResponse, buildPage } from '../../../test/fakeBackend';
+import { buildErrorResponse, buildPage, stallResponse } from '../../../test/fakeBackend';
 import { buildPost, buildPostComment, NEIGHBOR } from '../../../test/postFixtures';
 import { fillField, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
 import { MANAGER, RESIDENT } from '../../../test/userFixtures';
@@ -12,10 +12,6 @@ jest.mock('../../features/posts/PostPanel', () => ({
 
 const POST = buildPost();
 const SERVER_ERROR = buildErrorResponse(500, { code: 'internal_error', message: 'Something went wrong.' });
-
-function stallResponse() {
-  return new Promise(() => {});
-}
 
 function renderFeed({ posts = [POST], routes, user } = {}) {
   return renderApp({

@@ -19,10 +19,13 @@ const NO_APPROVALS = {
 
 function BulkApprovalButton({ userIds }) {
   const [approveUsers] = useApproveUsersMutation();
-  const [approveSelection, isApproving] = useAction(async () => {
-    const { approvedIds } = await approveUsers(userIds).unwrap();
-    announceSuccess(`${formatCount(approvedIds.length, 'person', 'people')} approved`);
-  });
+  const [approveSelection, isApproving] = useAction(
+    async () => {
+      const { approvedIds } = await approveUsers(userIds).unwrap();
+      announceSuccess(`${formatCount(approvedIds.length, 'person', 'people')} approved`);
+    },
+    { waitsForRefetch: true },
+  );
   return (
     <Button
       label={`Approve ${formatCount(userIds.length, 'person', 'people')}`}

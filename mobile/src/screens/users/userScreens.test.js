@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { buildAccount } from '../../../test/accountFixtures';
-import { buildErrorResponse, buildPage } from '../../../test/fakeBackend';
+import { buildErrorResponse, buildPage, stallResponse } from '../../../test/fakeBackend';
 import { buildKeyCard } from '../../../test/keyCardFixtures';
 import { fillField, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
 import { MANAGER, STAFF } from '../../../test/userFixtures';
@@ -57,6 +57,17 @@ describe('ApprovalsScreen', () => {
 
     await screen.findByText('1 person approved');
     expect((await waitForRequest(backend, 'POST /users/approve')).body).toEqual({ userIds: ['user-2'] });
+  });
+
+  it('keeps the bulk button busy until the list is refetched', async () => {
+    const { backend } = await renderApprovals();
+    await pressButton('Select all');
+    backend.setRoute('GET /users/approvals', stallResponse);
+
+    await pressButton('Approve 2 people');
+
+    await screen.findByText('2 people approved');
+    expect(screen.getByRole('button', { name: 'Approve 2 people' })).toBeBusy();
   });
 });
 

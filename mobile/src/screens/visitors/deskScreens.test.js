@@ -1,7 +1,7 @@
 import { getDayRange } from '@fanlight/contracts/buildingTime';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addHours, addMilliseconds, subMinutes } from 'date-fns';
-import { buildPage } from '../../../test/fakeBackend';
+import { buildPage, stallResponse } from '../../../test/fakeBackend';
 import { createFakeDeviceAdapters } from '../../../test/fakeDeviceAdapters';
 import { fillField, pressButton, renderApp, waitForRequest } from '../../../test/renderApp';
 import { BUILDING, RESIDENT, STAFF } from '../../../test/userFixtures';
@@ -30,6 +30,17 @@ describe('VisitorDeskScreen', () => {
     await pressButton('Check in Jordan Lee');
 
     expect(await screen.findByText('Jordan Lee is checked in')).toBeOnTheScreen();
+  });
+
+  it('keeps Check in busy until the list is refetched', async () => {
+    const { backend } = await renderAsStaff('VisitorDesk', buildVisitor());
+    await screen.findByText('Jordan Lee');
+    backend.setRoute('GET /visitors/desk', stallResponse);
+
+    await pressButton('Check in Jordan Lee');
+
+    await screen.findByText('Jordan Lee is checked in');
+    expect(screen.getByRole('button', { name: 'Check in Jordan Lee' })).toBeBusy();
   });
 
   it('asks before an early check-in', async () => {

@@ -30,6 +30,7 @@ const RECIPIENT_TABLE = [
   ['notification:new', 'staff check in a visitor of the owner', ['owner']],
   ['notification:new', 'staff log a package for the owner', ['owner']],
   ['notification:new', 'someone signs up for the unit of the owner', ['manager']],
+  ['record:changed', 'the manager unpins an update', ['neighbor', 'owner', 'staff', 'manager']],
 ];
 
 const ACTIONS = {
@@ -40,6 +41,10 @@ const ACTIONS = {
     await postAs(owner, `/conversations/${conversation.id}/read`);
   },
   'the manager posts an update': ({ manager }) => createUpdate(manager),
+  'the manager unpins an update': async ({ manager }) => {
+    const update = await createUpdate(manager, { urgent: true });
+    await postAs(manager, `/updates/${update.id}/unpin`);
+  },
   'the owner files an urgent request': ({ owner }) => createRequest(owner, { priority: 'urgent' }),
   'the owner joins an event': async ({ owner, manager }) => createRsvp(owner, await createEvent(manager)),
   'the owner votes': async ({ owner, manager }) => {

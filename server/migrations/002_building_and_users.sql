@@ -48,6 +48,7 @@ CREATE INDEX users_search_index ON users
 CREATE VIEW user_summaries AS
 SELECT
   users.id,
+  users.name AS sort_name,
   json_build_object(
     'id', users.id,
     'name', users.name,

@@ -67,7 +67,7 @@ export function findConversation(database, { conversationId, userId }) {
     database,
     `SELECT ${CONVERSATION_COLUMNS},
             (
-              SELECT json_agg(summary ORDER BY summary->>'name')
+              SELECT json_agg(summary ORDER BY sort_name)
               FROM conversation_members
               JOIN user_summaries ON user_summaries.id = user_id
               WHERE conversation_id = $1

@@ -11,7 +11,7 @@ const SELECT_PACKAGES = `
          (SELECT name FROM users WHERE id = packages.logged_by) AS logged_by_name,
          (SELECT name FROM users WHERE id = packages.released_by) AS released_by_name,
          (
-           SELECT coalesce(json_agg(summary ORDER BY summary ->> 'name'), '[]')
+           SELECT coalesce(json_agg(summary ORDER BY sort_name), '[]')
            FROM package_recipients
            JOIN user_summaries ON user_summaries.id = package_recipients.user_id
            WHERE package_id = packages.id

@@ -133,6 +133,19 @@ describe('the last active manager', () => {
     expect(response).toMatchObject({ status: 409, body: { error: { code: 'last_manager' } } });
   });
 
+  it('is not replaced by an invited manager who has no password', async () => {
+    const manager = await createManager();
+    await manager.client.post('/users/invitations', {
+      name: 'Rosa Delgado',
+      email: 'rosa@example.com',
+      role: 'manager',
+    });
+
+    const response = await postSuspension(manager, manager);
+
+    expect(response).toMatchObject({ status: 409, body: { error: { code: 'last_manager' } } });
+  });
+
   it('cannot be demoted', async () => {
     const manager = await createManager();
 

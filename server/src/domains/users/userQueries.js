@@ -128,10 +128,14 @@ export function lockManagerRemoval(transaction) {
   return executeStatement(transaction, `SELECT pg_advisory_xact_lock(hashtext('manager_removal'))`);
 }
 
+/** An invited manager counts only once they have set a password. */
 export async function hasOtherActiveManager(database, userId) {
   const manager = await queryRow(
     database,
-    `SELECT id FROM users WHERE role = 'manager' AND status = 'active' AND id <> $1 LIMIT 1`,
+    `SELECT id
+     FROM users
+     WHERE role = 'manager' AND status = 'active' AND password_hash IS NOT NULL AND id <> $1
+     LIMIT 1`,
     [userId],
   );
   return manager !== null;

@@ -109,7 +109,7 @@ export function buildIntegerField({ min, max }) {
     .transform(trimToNull)
     .transform((value) => (isString(value) && INTEGER_PATTERN.test(value) ? Number(value) : value))
     .nullable()
-    .typeError(`Enter a whole number from ${min} to ${max}.`);
+    .typeError(`Enter a whole number from ${min} to ${max.toLocaleString('en')}.`);
 }
 
 export function buildBooleanField() {

@@ -46,7 +46,7 @@ test('vendor form', async ({ openApp }) => {
   await pressButton(page, 'Save vendor');
   await captureScreen(page, 'vendors/form-invalid', { readyText: 'Enter the vendor’s name.' });
   await fillField(page, 'Name', LONG_NAME);
-  await pressTab(page, 'Home services');
+  await page.getByRole('radio', { name: 'Home services' }).click();
   await fillField(page, 'Deal', '10% off labor on weekdays');
   await fillField(page, 'Promo code', 'WELCOME-HOME-ALDER-2027');
   await fillField(page, 'Contact', '(212) 555-0167');

@@ -28,8 +28,9 @@ function useCenteredPill(selectedValue) {
 /**
  * `options` is `[{ value, label, count? }]`. It scrolls to the screen's edges from inside the screen margin.
  * `isOutlined` is for a second row of pills, below a tab's sections.
+ * Screen readers announce the pills as tabs, or as radio buttons when `isFormControl`.
  */
-export function FilterPills({ options, value, isOutlined = false, onChange }) {
+export function FilterPills({ options, value, isOutlined = false, isFormControl = false, onChange }) {
   const { scrollViewRef, recordPillLayout } = useCenteredPill(value);
   const selectedStyle = isOutlined ? styles.selectedOutlinedPill : styles.selectedPill;
   const selectedColor = isOutlined ? colors.primary : colors.inverseText;
@@ -37,7 +38,7 @@ export function FilterPills({ options, value, isOutlined = false, onChange }) {
     <ScrollView
       ref={scrollViewRef}
       horizontal
-      role="tablist"
+      role={isFormControl ? 'radiogroup' : 'tablist'}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
@@ -45,11 +46,13 @@ export function FilterPills({ options, value, isOutlined = false, onChange }) {
     >
       {options.map((option) => {
         const isSelected = option.value === value;
+        const accessibilityProps = isFormControl
+          ? { role: 'radio', 'aria-checked': isSelected }
+          : { role: 'tab', 'aria-selected': isSelected };
         return (
           <PressArea
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
+            {...accessibilityProps}
             onPress={() => onChange(option.value)}
             onLayout={(event) => recordPillLayout(option.value, event.nativeEvent.layout)}
             style={styles.touchTarget}

@@ -12,6 +12,7 @@ export function SuggestionField({ form, name, suggestions, ...fieldProps }) {
       <TextField form={form} name={name} {...fieldProps} />
       <FilterPills
         isOutlined
+        isFormControl
         options={suggestions.map((suggestion) => ({ value: suggestion, label: suggestion }))}
         value={value}
         onChange={(suggestion) =>

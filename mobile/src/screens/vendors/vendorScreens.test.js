@@ -123,7 +123,7 @@ describe('VendorFormScreen', () => {
   it('saves a vendor with a suggested category', async () => {
     const { backend } = await renderForm();
     await fillField('Name', DOG_WALKER.name);
-    fireEvent.press(screen.getByRole('tab', { name: 'Pets' }));
+    fireEvent.press(screen.getByRole('radio', { name: 'Pets' }));
 
     await pressButton('Save vendor');
 

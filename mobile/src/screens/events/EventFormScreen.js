@@ -10,6 +10,7 @@ import { announceSuccess } from '../../components/toasts';
 import { useCreateEventMutation, useUpdateEventMutation } from '../../features/events/eventApi';
 import { SceneField } from '../../features/scenes/SceneField';
 import { useBuilding } from '../../hooks/useAppContext';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const DEFAULT_START_HOUR = 18;
@@ -30,7 +31,8 @@ function buildDefaultValues(event, timeZone) {
 }
 
 /** Edits `params.event`, or creates an event. */
-export function EventFormScreen({ navigation, route }) {
+export function EventFormScreen({ route }) {
+  const replaceScreen = useReplaceScreen();
   const event = route.params?.event;
   const { timeZone } = useBuilding();
   const [defaultValues] = useState(() => buildDefaultValues(event, timeZone));
@@ -42,7 +44,7 @@ export function EventFormScreen({ navigation, route }) {
     onSave: (values) => (event ? updateEvent({ id: event.id, ...values }) : createEvent(values)).unwrap(),
     onSaved({ id }) {
       announceSuccess(event ? 'Event updated' : 'Event published');
-      navigation.popTo('Event', { id });
+      replaceScreen('Event', { id });
     },
   });
 

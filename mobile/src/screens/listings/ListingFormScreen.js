@@ -13,6 +13,7 @@ import { CONDITION_LABELS } from '../../features/listings/listingLabels';
 import { PhotoField } from '../../features/photos/PhotoField';
 import { buildFormPhotos, usePhotoUploader } from '../../features/photos/uploadPhotos';
 import { useBuilding } from '../../hooks/useAppContext';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const CONDITION_OPTIONS = LISTING_CONDITIONS.map((value) => ({ value, label: CONDITION_LABELS[value] }));
@@ -31,7 +32,8 @@ function buildDefaultValues(listing) {
 }
 
 /** Edits `params.listing`, or creates a listing. */
-export function ListingFormScreen({ navigation, route }) {
+export function ListingFormScreen({ route }) {
+  const replaceScreen = useReplaceScreen();
   const listing = route.params?.listing;
   const { currency } = useBuilding();
   const uploadPhotos = usePhotoUploader();
@@ -46,7 +48,7 @@ export function ListingFormScreen({ navigation, route }) {
     },
     onSaved({ id }) {
       announceSuccess(listing ? 'Listing updated' : 'Your item is listed');
-      navigation.popTo('Listing', { id });
+      replaceScreen('Listing', { id });
     },
   });
 

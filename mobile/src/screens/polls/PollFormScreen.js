@@ -8,11 +8,13 @@ import { Notice } from '../../components/Notice';
 import { announceSuccess } from '../../components/toasts';
 import { useCreatePollMutation } from '../../features/polls/pollApi';
 import { PollOptionsField } from '../../features/polls/PollOptionsField';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const DEFAULT_DURATION_DAYS = 7;
 
-export function PollFormScreen({ navigation }) {
+export function PollFormScreen() {
+  const replaceScreen = useReplaceScreen();
   const [now] = useState(() => new Date());
   const [createPoll] = useCreatePollMutation();
   const form = useSaveForm({
@@ -25,7 +27,7 @@ export function PollFormScreen({ navigation }) {
     onSave: (values) => createPoll(values).unwrap(),
     onSaved() {
       announceSuccess('Poll published');
-      navigation.popTo('Tabs', { screen: 'Community', params: { screen: 'Polls' } });
+      replaceScreen('Tabs', { screen: 'Community', params: { screen: 'Polls' } });
     },
   });
 

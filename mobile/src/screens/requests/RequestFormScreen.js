@@ -12,6 +12,7 @@ import { RequestCategoryField } from '../../features/requests/RequestCategoryFie
 import { useCurrentUser } from '../../features/session/sessionSlice';
 import { ResidentField } from '../../features/users/ResidentField';
 import { useIsOffline } from '../../hooks/useAppContext';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const DEFAULT_VALUES = {
@@ -23,7 +24,8 @@ const DEFAULT_VALUES = {
   entryAllowed: false,
 };
 
-export function RequestFormScreen({ navigation }) {
+export function RequestFormScreen() {
+  const replaceScreen = useReplaceScreen();
   const dispatch = useDispatch();
   const isStaff = hasStaffAccess(useCurrentUser());
   const isOffline = useIsOffline();
@@ -36,7 +38,7 @@ export function RequestFormScreen({ navigation }) {
       if (isOffline) {
         announceSuccess('Saved. It will send when you reconnect.');
       }
-      navigation.popTo('Tabs', { screen: 'Services', params: { screen: 'Requests' } });
+      replaceScreen('Tabs', { screen: 'Services', params: { screen: 'Requests' } });
     },
   });
 

@@ -7,6 +7,7 @@ import { PhotoField } from '../../features/photos/PhotoField';
 import { buildFormPhotos, usePhotoUploader } from '../../features/photos/uploadPhotos';
 import { useCreateUpdateMutation, useEditUpdateMutation } from '../../features/updates/updateApi';
 import { UpdatePreview } from '../../features/updates/UpdatePreview';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 function buildDefaultValues({ title = '', body = '', urgent = false, imageId, thumbnailUrl } = {}) {
@@ -14,7 +15,8 @@ function buildDefaultValues({ title = '', body = '', urgent = false, imageId, th
 }
 
 /** Edits `params.update`, or posts a new update. */
-export function UpdateFormScreen({ navigation, route: { params = {} } }) {
+export function UpdateFormScreen({ route: { params = {} } }) {
+  const replaceScreen = useReplaceScreen();
   const { update } = params;
   const uploadPhotos = usePhotoUploader();
   const [createUpdate] = useCreateUpdateMutation();
@@ -29,7 +31,7 @@ export function UpdateFormScreen({ navigation, route: { params = {} } }) {
     },
     onSaved({ id }) {
       announceSuccess(update ? 'Update saved' : 'Update posted');
-      navigation.popTo('Update', { id });
+      replaceScreen('Update', { id });
     },
   });
 

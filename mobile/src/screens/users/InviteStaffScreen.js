@@ -10,17 +10,19 @@ import { Notice } from '../../components/Notice';
 import { PeopleArtwork } from '../../features/users/PeopleArtwork';
 import { useInviteUserMutation } from '../../features/users/userApi';
 import { getRoleOption } from '../../features/users/userLabels';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const STAFF_ROLE_OPTIONS = STAFF_ROLES.map(getRoleOption);
 
-export function InviteStaffScreen({ navigation }) {
+export function InviteStaffScreen() {
+  const replaceScreen = useReplaceScreen();
   const [inviteUser] = useInviteUserMutation();
   const form = useSaveForm({
     schema: invitationSchema,
     defaultValues: { name: '', email: '', role: 'staff' },
     onSave: (values) => inviteUser(values).unwrap(),
-    onSaved: (issuedCode) => navigation.replace('IssuedCode', issuedCode),
+    onSaved: (issuedCode) => replaceScreen('IssuedCode', issuedCode),
   });
   const role = useWatch({ control: form.control, name: 'role' });
 

@@ -5,6 +5,7 @@ import { SwitchField } from '../../components/forms/SwitchField';
 import { announceSuccess } from '../../components/toasts';
 import { useCreateVendorMutation, useUpdateVendorMutation } from '../../features/vendors/vendorApi';
 import { BusinessFields, ContactFields, DealFields } from '../../features/vendors/VendorFields';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 function buildDefaultValues(vendor) {
@@ -20,7 +21,8 @@ function buildDefaultValues(vendor) {
 }
 
 /** Edits `params.vendor`, or adds a new vendor. */
-export function VendorFormScreen({ navigation, route }) {
+export function VendorFormScreen({ route }) {
+  const replaceScreen = useReplaceScreen();
   const vendor = route.params?.vendor;
   const [createVendor] = useCreateVendorMutation();
   const [updateVendor] = useUpdateVendorMutation();
@@ -30,7 +32,7 @@ export function VendorFormScreen({ navigation, route }) {
     onSave: (values) => (vendor ? updateVendor({ id: vendor.id, ...values }) : createVendor(values)).unwrap(),
     onSaved({ id }) {
       announceSuccess(vendor ? 'Vendor updated' : 'Vendor added');
-      navigation.popTo('Vendor', { id });
+      replaceScreen('Vendor', { id });
     },
   });
 

@@ -4,8 +4,10 @@ import { Screen } from '../../components/layout/Screen';
 import { announceFailure } from '../../components/toasts';
 import { useLazyFindDeskVisitorByCodeQuery } from '../../features/visitors/visitorApi';
 import { useAction } from '../../hooks/useAction';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 
-export function ScanPassScreen({ navigation }) {
+export function ScanPassScreen() {
+  const replaceScreen = useReplaceScreen();
   const [findVisitorByCode] = useLazyFindDeskVisitorByCodeQuery();
   const [openScannedPass, isSearching] = useAction(async (scannedText) => {
     if (scannedText.length !== PASS_CODE_LENGTH) {
@@ -17,7 +19,7 @@ export function ScanPassScreen({ navigation }) {
       announceFailure('No pass for today has that code.');
       return;
     }
-    navigation.replace('VisitorPass', { id: visitor.id, isAtDesk: true });
+    replaceScreen('VisitorPass', { id: visitor.id, isAtDesk: true });
   });
 
   return (

@@ -6,6 +6,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { announceSuccess } from '../../components/toasts';
 import { useCreateVisitorMutation, useUpdateVisitorMutation } from '../../features/visitors/visitorApi';
 import { VisitorFields } from '../../features/visitors/VisitorFields';
+import { useReplaceScreen } from '../../hooks/useReplaceScreen';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const DEFAULT_VISIT_HOURS = 4;
@@ -35,7 +36,8 @@ function buildDefaultValues({ visitor, previousVisitor }, now) {
 }
 
 /** Edits `params.visitor`, invites `params.previousVisitor` again, or adds a new visitor. */
-export function VisitorFormScreen({ navigation, route: { params = {} } }) {
+export function VisitorFormScreen({ route: { params = {} } }) {
+  const replaceScreen = useReplaceScreen();
   const { visitor } = params;
   const [now] = useState(() => new Date());
   const [createVisitor] = useCreateVisitorMutation();
@@ -47,7 +49,7 @@ export function VisitorFormScreen({ navigation, route: { params = {} } }) {
       (visitor ? updateVisitor({ id: visitor.id, ...values }) : createVisitor(values)).unwrap(),
     onSaved({ id }) {
       announceSuccess(visitor ? 'Pass updated' : 'Pass created');
-      navigation.popTo('VisitorPass', { id });
+      replaceScreen('VisitorPass', { id });
     },
   });
 

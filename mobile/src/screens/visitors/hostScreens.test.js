@@ -119,6 +119,21 @@ describe('VisitorFormScreen', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Jordan Lee');
   });
 
+  it('stays on Home when a save finishes after the user has left', async () => {
+    let sendResponse;
+    const { backend } = await renderFilledForm(() => new Promise((resolve) => (sendResponse = resolve)));
+    await pressButton('Create pass');
+    await waitForRequest(backend, 'POST /visitors');
+    await pressButton('Back');
+    await pressButton('Discard');
+    await screen.findByText('Hello, Maya');
+
+    sendResponse(VISITOR);
+
+    await screen.findByText('Pass created');
+    expect(screen.getByText('Hello, Maya')).toBeVisible();
+  });
+
   it('asks before leaving with unsaved changes', async () => {
     await renderFilledForm(VISITOR);
 

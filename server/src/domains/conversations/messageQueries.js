@@ -33,6 +33,39 @@ export function listMessages(database, { conversationId, userId, page }) {
   );
 }
 
+// Built once, because every message runs this long statement.
+const INSERT_MESSAGE = `
+  WITH recipients AS (
+    SELECT user_id, unread_count
+    FROM conversation_members
+    WHERE conversation_id = $2 AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = user_id AND blocked_id = $3)
+  ), updated_conversation AS (
+    UPDATE conversations
+    SET last_sequence = last_sequence + 1
+    WHERE id = $2
+      AND NOT EXISTS (SELECT FROM messages WHERE id = $1)
+      AND ($6 OR NOT EXISTS (SELECT FROM recipients WHERE user_id <> $3 AND unread_count = 0))
+      AND EXISTS (
+        SELECT FROM ${MEMBERSHIP_TABLES}
+        WHERE members.conversation_id = $2 AND members.user_id = $3 AND ${CLOSED_REASON} IS NULL
+      )
+    RETURNING last_sequence
+  ), inserted_message AS (
+    INSERT INTO messages (id, conversation_id, sequence, sender_id, text, sent_at)
+    SELECT $1, $2, last_sequence, $3, $4, $5 FROM updated_conversation
+    RETURNING id, conversation_id, sequence, sender_id, text, sent_at
+  ), updated_members AS (
+    UPDATE conversation_members members
+    SET last_message_at = inserted_message.sent_at, unread_count = unread_count + (user_id <> $3)::integer
+    FROM inserted_message
+    WHERE members.conversation_id = $2 AND user_id IN (SELECT user_id FROM recipients)
+    RETURNING user_id, unread_count
+  )
+  SELECT ${MESSAGE_COLUMNS},
+         ARRAY(SELECT user_id FROM updated_members) AS recipient_ids,
+         ARRAY(SELECT user_id FROM updated_members WHERE user_id <> $3 AND unread_count = 1) AS newly_unread_user_ids
+  FROM inserted_message messages`;
+
 /**
  * Stores a message under the next sequence number and updates its recipients, the sender among them.
  * Returns the message with `recipientIds` and `newlyUnreadUserIds`, who had no unread message before.
@@ -41,38 +74,5 @@ export function listMessages(database, { conversationId, userId, page }) {
  * or `canNotify` is false and `newlyUnreadUserIds` would not be empty.
  */
 export function insertMessage(database, { id, conversationId, senderId, text, sentAt }, { canNotify }) {
-  return queryRow(
-    database,
-    `WITH recipients AS (
-       SELECT user_id, unread_count
-       FROM conversation_members
-       WHERE conversation_id = $2 AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = user_id AND blocked_id = $3)
-     ), updated_conversation AS (
-       UPDATE conversations
-       SET last_sequence = last_sequence + 1
-       WHERE id = $2
-         AND NOT EXISTS (SELECT FROM messages WHERE id = $1)
-         AND ($6 OR NOT EXISTS (SELECT FROM recipients WHERE user_id <> $3 AND unread_count = 0))
-         AND EXISTS (
-           SELECT FROM ${MEMBERSHIP_TABLES}
-           WHERE members.conversation_id = $2 AND members.user_id = $3 AND ${CLOSED_REASON} IS NULL
-         )
-       RETURNING last_sequence
-     ), inserted_message AS (
-       INSERT INTO messages (id, conversation_id, sequence, sender_id, text, sent_at)
-       SELECT $1, $2, last_sequence, $3, $4, $5 FROM updated_conversation
-       RETURNING id, conversation_id, sequence, sender_id, text, sent_at
-     ), updated_members AS (
-       UPDATE conversation_members members
-       SET last_message_at = inserted_message.sent_at, unread_count = unread_count + (user_id <> $3)::integer
-       FROM inserted_message
-       WHERE members.conversation_id = $2 AND user_id IN (SELECT user_id FROM recipients)
-       RETURNING user_id, unread_count
-     )
-     SELECT ${MESSAGE_COLUMNS},
-            ARRAY(SELECT user_id FROM updated_members) AS recipient_ids,
-            ARRAY(SELECT user_id FROM updated_members WHERE user_id <> $3 AND unread_count = 1) AS newly_unread_user_ids
-     FROM inserted_message messages`,
-    [id, conversationId, senderId, text, sentAt, canNotify],
-  );
+  return queryRow(database, INSERT_MESSAGE, [id, conversationId, senderId, text, sentAt, canNotify]);
 }

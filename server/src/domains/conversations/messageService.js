@@ -18,7 +18,8 @@ function serializeMessage(context, { id, conversationId, sequence, senderId, sen
     senderId,
     sender: serializeUserSummary(context, sender),
     text,
-    sentAt,
+    // Socket.IO and its adapter would convert a Date again each time that they inspect or encode the payload.
+    sentAt: sentAt.toISOString(),
     state: 'sent',
   };
 }

@@ -71,6 +71,7 @@ describe('GET /visitors/desk', () => {
     ['JOSE nunez', 1],
     ['12b', 1],
     ['%', 0],
+    ['_', 0],
   ])('matches the search %s %i times', async (search, expectedCount) => {
     const resident = await createResident({ unit: await createUnit({ label: '12B' }) });
     await createVisitor(resident, { name: 'José Núñez' });

@@ -54,7 +54,7 @@ test('check 11: a message sent offline shows Pending, then Sent after reconnecti
   await expect(getText(page, 'Pending')).toBeVisible();
   await setOffline(page, false);
 
-  await expect(getText(page, /^3:2\d PM · Sent$/)).toBeVisible();
+  await expect(getText(page, /^3:2\d\sPM · Sent$/)).toBeVisible();
   await expect(getText(page, 'Pending')).toHaveCount(0);
   await expect(getText(page, 'Thank you!')).toHaveCount(1);
 });
